@@ -1,0 +1,25 @@
+/** Outgoing links, and the URIs of files that other apps open with Garland. */
+import * as Linking from 'expo-linking';
+
+const FILE_URI_PATTERN = /^(content|file):/i;
+
+// getInitialURL keeps returning the launch URL, so it is read once per process.
+let hasReadLaunchUrl = false;
+
+export const links = {
+  openWebAddress: (address) => Linking.openURL(address),
+  openSettings: () => Linking.openSettings(),
+
+  /** Calls `listener(uri)` for the launch file and each later one. Returns the unsubscribe function. */
+  subscribeToFiles(listener) {
+    function handleUrl(url) {
+      if (url && FILE_URI_PATTERN.test(url)) listener(url);
+    }
+    if (!hasReadLaunchUrl) {
+      hasReadLaunchUrl = true;
+      Linking.getInitialURL().then(handleUrl);
+    }
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  },
+};

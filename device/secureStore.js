@@ -1,0 +1,8 @@
+/** The keychain or keystore. `getItem` resolves to null for an absent key and rejects on failure. */
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+export const secureStore = {
+  getItem: (key) => getItemAsync(key),
+  setItem: (key, value) => setItemAsync(key, value),
+  deleteItem: (key) => deleteItemAsync(key),
+};
