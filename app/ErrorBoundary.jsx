@@ -1,0 +1,23 @@
+/** Catches a rendering error. Trying again restarts the app from the database, lock included. */
+import { Component } from 'react';
+import FailureScreen from './FailureScreen';
+
+export default class ErrorBoundary extends Component {
+  state = { error: null };
+
+  static getDerivedStateFromError(error) {
+    return { error };
+  }
+
+  render() {
+    const { error } = this.state;
+    if (!error) return this.props.children;
+    return (
+      <FailureScreen
+        title="Something went wrong"
+        error={error}
+        onRetry={() => this.setState({ error: null })}
+      />
+    );
+  }
+}

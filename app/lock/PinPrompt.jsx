@@ -1,0 +1,57 @@
+/** The line above the keypad and the dots. A `problem` replaces the `instruction`. */
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Text from '@/components/Text';
+import { radii, spacing } from '@/constants/tokens';
+import { usePalette } from '@/context/PaletteContext';
+
+export default function PinPrompt({
+  instruction,
+  problem,
+  isAnnounced = true,
+  enteredCount,
+  dotCount,
+}) {
+  const color = usePalette()[problem ? 'lockDanger' : 'text'];
+
+  useEffect(() => {
+    if (problem && isAnnounced) AccessibilityInfo.announceForAccessibility(problem);
+  }, [problem, isAnnounced]);
+
+  return (
+    <View style={styles.prompt}>
+      <Text variant={problem ? 'bodyStrong' : 'body'} color={color} isCentered>
+        {problem || instruction}
+      </Text>
+      <View
+        accessible
+        role="img"
+        aria-label={`${enteredCount} of ${dotCount} digits entered`}
+        style={styles.dots}
+      >
+        {Array.from({ length: dotCount }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.dot,
+              { borderColor: color },
+              index < enteredCount && { backgroundColor: color },
+            ]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { marginTop: -spacing.sm },
+  dots: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    height: 48,
+  },
+  dot: { width: 16, height: 16, borderWidth: 2, borderRadius: radii.pill },
+});

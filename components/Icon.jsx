@@ -1,0 +1,8 @@
+/** A decorative Ionicons glyph. `color` is a palette key or a color value. */
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { usePalette } from '@/context/PaletteContext';
+
+export default function Icon({ name, size = 22, color = 'text' }) {
+  const palette = usePalette();
+  return <Ionicons aria-hidden name={name} size={size} color={palette[color] ?? color} />;
+}

@@ -1,0 +1,8 @@
+/** The device object that the entry point handed to App. */
+import { createContext, useContext } from 'react';
+
+export const DeviceContext = createContext(null);
+
+export function useDevice() {
+  return useContext(DeviceContext);
+}

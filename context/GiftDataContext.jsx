@@ -1,0 +1,64 @@
+/** The repository, its current snapshot (see domain/giftData.js) and the money format. */
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useDeferredValue,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import { formatMoney } from '@/domain/money';
+import { useDevice } from './DeviceContext';
+
+const RepositoryContext = createContext(null);
+const GiftDataContext = createContext(null);
+const MoneyFormatContext = createContext(null);
+
+export function GiftDataProvider({ repository, children }) {
+  const { locale } = useDevice();
+  const data = useSyncExternalStore(repository.subscribe, repository.getSnapshot);
+  const { currencySymbol } = data.settings;
+  const moneyFormat = useMemo(() => ({ ...locale, currencySymbol }), [locale, currencySymbol]);
+  return (
+    <RepositoryContext value={repository}>
+      <MoneyFormatContext value={moneyFormat}>
+        <GiftDataContext value={data}>{children}</GiftDataContext>
+      </MoneyFormatContext>
+    </RepositoryContext>
+  );
+}
+
+/** Wraps a screen, so that after a write the focused screen renders before the others do. */
+export function ScreenDataProvider({ children }) {
+  const data = useGiftData();
+  const deferredData = useDeferredValue(data);
+  const isFocused = useIsFocused();
+  return <GiftDataContext value={isFocused ? data : deferredData}>{children}</GiftDataContext>;
+}
+
+export function useRepository() {
+  return useContext(RepositoryContext);
+}
+
+export function useGiftData() {
+  return useContext(GiftDataContext);
+}
+
+/** Returns `{ repository, device }`, the first argument of a workflow. */
+export function useServices() {
+  const repository = useRepository();
+  const device = useDevice();
+  return useMemo(() => ({ repository, device }), [repository, device]);
+}
+
+/** Returns `{ currencySymbol, decimalSeparator, groupSeparator }`. */
+export function useMoneyFormat() {
+  return useContext(MoneyFormatContext);
+}
+
+/** Returns the function that formats cents for display. */
+export function useFormatCents() {
+  const moneyFormat = useMoneyFormat();
+  return useCallback((cents) => formatMoney(cents, moneyFormat), [moneyFormat]);
+}

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled`, Android's Back calls `onBack` instead. The latest handler enabled wins. */
+export function useBackHandler(onBack, isEnabled = true) {
+  const handleBack = useEffectEvent(() => {
+    onBack?.();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
