@@ -1,0 +1,11 @@
+/** The development project: the app's identity, plus the browser preview. */
+const { name, slug, version, orientation, userInterfaceStyle } = require('../app.config');
+
+module.exports = {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+};
