@@ -3,6 +3,7 @@ import { Checkbox } from 'expo-checkbox';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { sizes } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
 import Row from './Row';
 
@@ -36,6 +37,7 @@ export default function CheckRow({
       title={title}
       subtitle={subtitle}
       onPress={handlePress}
+      leadingWidth={(leading ? 2 : 1) * sizes.touchTarget}
       leading={
         <>
           <View

@@ -15,7 +15,7 @@ export default function NewSeasonCard() {
     <Row
       label={`Start Christmas ${year}`}
       title={`Start Christmas ${year}`}
-      subtitle={`Keep your people. ${settings.seasonYear} stays as history.`}
+      subtitle={`${settings.seasonYear} stays as history`}
       tone="mint"
       leading={<Badge icon="sparkles" tone="mint" isOnCard />}
       hasChevron

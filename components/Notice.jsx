@@ -19,7 +19,7 @@ export default function Notice({
         <Text variant="caption" color={text}>
           {children}
         </Text>
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
     </View>
   );
@@ -27,5 +27,6 @@ export default function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.row },
+  action: { marginLeft: -spacing.xs, marginBottom: -spacing.sm },
   content: { flex: 1, alignItems: 'flex-start' },
 });

@@ -3,20 +3,23 @@
  * there is an `onPress`. `accessory` is a separate control at the end. Trailing content and the
  * accessory move below the text when it would otherwise have too little room.
  */
-import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing } from '@/constants/tokens';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing, typography } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const MIN_TEXT_WIDTH = 104;
+const MIN_TEXT_WIDTH =
+  6.5 * typography.body.fontSize * Math.min(PixelRatio.getFontScale(), typography.body.maxScale);
+const MIN_MAIN_WIDTH = MIN_TEXT_WIDTH + 2 * spacing.lg;
 
 export default function Row({
   title,
   subtitle,
   titleProps,
   leading,
+  leadingWidth = leading ? sizes.touchTarget : 0,
   trailing,
   accessory,
   hasChevron,
@@ -27,7 +30,7 @@ export default function Row({
   const Main = touchableProps.onPress ? Touchable : View;
   return (
     <View style={[styles.row, { backgroundColor: fill }]}>
-      <Main style={[styles.main, leading && styles.mainWithLeading]} {...touchableProps}>
+      <Main style={[styles.main, { flexBasis: MIN_MAIN_WIDTH + leadingWidth }]} {...touchableProps}>
         {leading}
         <View style={styles.content}>
           <View style={styles.text}>
@@ -62,14 +65,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_TEXT_WIDTH + 2 * spacing.lg,
     gap: spacing.md,
     minHeight: sizes.row,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     paddingVertical: spacing.md,
   },
-  mainWithLeading: { flexBasis: MIN_TEXT_WIDTH + 2 * spacing.lg + sizes.touchTarget },
+
   content: {
     flex: 1,
     flexDirection: 'row',

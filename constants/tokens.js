@@ -16,7 +16,7 @@ export const typography = {
   title: { fontFamily: fonts.display, fontSize: 28, lineHeight: 38, maxScale: 1.2 },
   headline: { fontFamily: fonts.display, fontSize: 24, lineHeight: 32, maxScale: 1.4 },
   figure: { fontFamily: fonts.display, fontSize: 20, lineHeight: 28, maxScale: 1.6 },
-  section: { fontFamily: fonts.display, fontSize: 18, lineHeight: 26, maxScale: 1.5 },
+  section: { fontFamily: fonts.display, fontSize: 18, lineHeight: 26, maxScale: 1.75 },
   initials: { fontFamily: fonts.display, fontSize: 16, lineHeight: 24, maxScale: 1 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22, maxScale: 2 },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22, maxScale: 2 },
@@ -24,6 +24,7 @@ export const typography = {
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20, maxScale: 2 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, maxScale: 2 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18, maxScale: 2 },
+  legend: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16, maxScale: 2 },
   tab: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16, maxScale: 1.25 },
 };
 

@@ -1,7 +1,9 @@
 /** Queries on lists of gifts. */
 import { STATUSES } from '@/constants/statuses';
 import { groupBy } from './collections';
-import { formatCount, joinParts, toNameKey } from './text';
+import { formatCount, joinParts, toNameKey, truncateText } from './text';
+
+const SHORT_TITLE_LENGTH = 30;
 
 /** Returns `{ status, gifts }` for each of the five statuses, in progress order. */
 export function buildStatusSections(gifts) {
@@ -27,9 +29,12 @@ export function filterByTitle(gifts, title) {
   return gifts.filter((gift) => toNameKey(gift.title) === titleKey);
 }
 
-/** Returns the title of a single gift, or else "3 gifts". */
+/** Returns the title of a single gift, shortened to fit in a sentence, or else "3 gifts". */
 export function describeGifts(gifts) {
-  return gifts.length === 1 ? gifts[0].title : formatCount(gifts.length, 'gift');
+  if (gifts.length !== 1) return formatCount(gifts.length, 'gift');
+  const [{ title }] = gifts;
+  const shortTitle = truncateText(title, SHORT_TITLE_LENGTH);
+  return shortTitle === title ? title : `${shortTitle.trim()}…`;
 }
 
 /** Returns "Ana · Etsy", the second line of a gift in a list that mixes recipients. */

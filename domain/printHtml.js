@@ -8,15 +8,15 @@ const STYLE_SHEET = `
   h1 { margin: 0; font-size: 22pt; overflow-wrap: anywhere; }
   p { margin: 2pt 0 12pt; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  tr, .totals { break-inside: avoid; }
+  tbody, tr, .totals { break-inside: avoid; }
   th, td { padding: 5pt 8pt 5pt 0; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
   td { border-top: 0.5pt solid #999; }
   thead th { border-bottom: 1.5pt solid #000; font-size: 8pt; letter-spacing: 0.06em; text-transform: uppercase; }
   .heading { break-after: avoid; }
   .heading th { padding: 13pt 0 4pt; font-size: 12.5pt; }
   .heading span { float: right; font-size: 10pt; font-weight: normal; line-height: 17pt; }
-  .detail { width: 19%; }
-  .amount { width: 16%; padding-right: 0; text-align: right; font-variant-numeric: tabular-nums; }
+  .detail { width: 23%; }
+  .amount { width: 14%; padding-right: 0; text-align: right; font-variant-numeric: tabular-nums; }
   .notes { color: #444; font-size: 9pt; white-space: pre-line; }
   .check { width: 14pt; }
   .box { width: 10pt; height: 10pt; margin-top: 1pt; border: 1pt solid #000; border-radius: 2pt; line-height: 10pt; text-align: center; }
@@ -55,9 +55,10 @@ function renderTable({ columnLabels, sections, hasCheckboxes }) {
   ];
   const span = `colspan="${headerCells.length}"`;
   const sectionRows = sections.flatMap(({ heading, caption, rows }) => [
-    `<tr class="heading"><th ${span}>${renderElement('span', caption)}${escapeHtml(heading)}</th></tr>`,
+    `<tbody><tr class="heading"><th ${span}>${renderElement('span', caption)}${escapeHtml(heading)}</th></tr>`,
     rows.map((row) => renderRow(row, hasCheckboxes)).join('\n') ||
       `<tr><td ${span} class="notes">No gifts yet</td></tr>`,
+    '</tbody>',
   ]);
   return `<table><thead><tr>${headerCells.join('')}</tr></thead>${sectionRows.join('\n')}</table>`;
 }

@@ -40,7 +40,8 @@ export function truncateText(text, maxLength) {
     endIndex += character.length;
     characterCount += 1;
   }
-  return text.slice(0, endIndex);
+  // If the first character alone is over the cap, its base code point stands for it.
+  return text.slice(0, endIndex) || String.fromCodePoint(text.codePointAt(0));
 }
 
 /** Returns the key under which two names are equal: "CAFÉ" and "café" share one. */

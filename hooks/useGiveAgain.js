@@ -1,5 +1,6 @@
 import { useRepository } from '@/context/GiftDataContext';
 import { copyGift } from '@/database/gifts';
+import { describeGifts } from '@/domain/gifts';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useWrite } from './useWrite';
 
@@ -10,7 +11,7 @@ export function useGiveAgain() {
   const runExclusively = useExclusiveAction();
 
   return (gift) => {
-    const undoMessage = `${gift.title} added for ${repository.getSnapshot().settings.seasonYear}`;
+    const undoMessage = `${describeGifts([gift])} added for ${repository.getSnapshot().settings.seasonYear}`;
     const input = { gift, recipientIds: [gift.recipientId] };
     return runExclusively(() => write(copyGift, input, { undoMessage }));
   };

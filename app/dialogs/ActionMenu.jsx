@@ -64,6 +64,7 @@ function useSheetAppearance(options) {
       maxHeight: height * 0.8,
       paddingBottom: insets.bottom + spacing.md,
       backgroundColor: palette.sheet,
+      boxShadow: `0 0 0 1px ${palette.border}`,
     },
   };
 }

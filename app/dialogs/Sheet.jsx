@@ -1,24 +1,32 @@
 /** A bottom sheet, within reach of a thumb. Back and a tap outside call `onDismiss`, if given. */
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Text from '@/components/Text';
 import { radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
-const SCRIM_ANIMATION = FadeIn.duration(150);
-const SHEET_ANIMATION = FadeInDown.duration(200);
+const SCRIM_ANIMATION = { animationName: { from: { opacity: 0 } }, animationDuration: 200 };
+const SHEET_ANIMATION = {
+  animationName: { from: { transform: [{ translateY: 120 }] } },
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+};
 
 export default function Sheet({ title, onDismiss, children }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isAnimated = !useReducedMotion();
   useBackHandler(onDismiss);
   return (
     <>
       <Animated.View
-        entering={SCRIM_ANIMATION}
-        style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+        style={[
+          StyleSheet.absoluteFill,
+          isAnimated && SCRIM_ANIMATION,
+          { backgroundColor: palette.scrim },
+        ]}
       />
       <KeyboardAvoidingView
         behavior="padding"
@@ -32,9 +40,12 @@ export default function Sheet({ title, onDismiss, children }) {
           style={[styles.outside, { minHeight: insets.top + spacing.sm }]}
         />
         <Animated.View
-          entering={SHEET_ANIMATION}
           onAccessibilityEscape={onDismiss}
-          style={[styles.sheet, { paddingBottom: insets.bottom, backgroundColor: palette.sheet }]}
+          style={[
+            styles.sheet,
+            isAnimated && SHEET_ANIMATION,
+            { paddingBottom: insets.bottom, backgroundColor: palette.sheet },
+          ]}
         >
           <ScrollView
             bounces={false}

@@ -8,7 +8,7 @@ import { useDialogs } from '@/context/DialogContext';
 import { useGiftData } from '@/context/GiftDataContext';
 import { copyGift } from '@/database/gifts';
 import { listIds } from '@/domain/collections';
-import { filterByTitle } from '@/domain/gifts';
+import { describeGifts, filterByTitle } from '@/domain/gifts';
 import { formatCount } from '@/domain/text';
 import { useCheckedIds } from '@/hooks/useCheckedIds';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -26,7 +26,7 @@ export default function CopyGiftScreen({ navigation, route }) {
     filterByTitle(summariesById.get(recipientId).gifts, gift.title).length > 0;
 
   async function copyTo(recipientIds) {
-    const undoMessage = `${gift.title} copied to ${formatCount(recipientIds.length, 'person')}`;
+    const undoMessage = `${describeGifts([gift])} copied to ${formatCount(recipientIds.length, 'person')}`;
     const { isSaved } = await write(copyGift, { gift, recipientIds }, { undoMessage });
     if (isSaved) navigation.goBack();
   }
@@ -51,7 +51,7 @@ export default function CopyGiftScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<Header title={`Copy ${gift.title} to…`} />}
+      header={<Header title={`Copy ${describeGifts([gift])} to…`} />}
       footer={
         <Button
           label={checkedIds.size > 0 ? `Copy to ${formatCount(checkedIds.size, 'person')}` : 'Copy'}

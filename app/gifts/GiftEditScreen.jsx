@@ -90,6 +90,6 @@ export default function GiftEditScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  price: { flexGrow: 1, flexBasis: 130 },
-  store: { flexGrow: 4, flexBasis: 170 },
+  price: { flexGrow: 1, flexBasis: 120 },
+  store: { flexGrow: 4, flexBasis: 150 },
 });

@@ -7,9 +7,11 @@ import Touchable from '@/components/Touchable';
 import { STATUS_DETAILS, STATUSES } from '@/constants/statuses';
 import { radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 
 export default function StatusField({ value, onChange }) {
   const palette = usePalette();
+  const { isNarrow } = useCompactLayout();
   return (
     <View>
       <FieldLabel aria-hidden>Status</FieldLabel>
@@ -29,6 +31,7 @@ export default function StatusField({ value, onChange }) {
               onPress={() => onChange(status)}
               style={[
                 styles.choice,
+                isNarrow && styles.narrowChoice,
                 { backgroundColor: fill, borderColor: isSelected ? text : fill },
               ]}
             >
@@ -50,10 +53,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    minWidth: 62,
-    paddingHorizontal: 2,
+    minWidth: 56,
     paddingVertical: spacing.sm,
     borderWidth: 2,
     borderRadius: radii.tile,
   },
+  narrowChoice: { minWidth: '30%' },
 });

@@ -1,17 +1,17 @@
 /** The digit keys. With `onBiometrics`, a biometric key that works even while `disabled`. */
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import { radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
-import { COMPACT_HEIGHT } from './LockLayout';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 
 const COLUMN_GAP = spacing.xxl;
 
 export default function Keypad({ value, onChange, disabled, onBiometrics }) {
   const palette = usePalette();
-  const keySize = useWindowDimensions().height < COMPACT_HEIGHT ? 58 : 76;
+  const keySize = useCompactLayout().isShort ? 58 : 76;
   const keyStyle = [styles.key, { width: keySize, height: keySize }];
 
   const renderDigit = (digit) => (

@@ -1,5 +1,5 @@
 /** The frame of the lock and PIN screens: lights, the gift box and a title. */
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import GiftBox from '@/components/illustrations/GiftBox';
 import StringLights from '@/components/illustrations/StringLights';
@@ -7,17 +7,15 @@ import ScrollBody from '@/components/layout/ScrollBody';
 import Text from '@/components/Text';
 import { accents, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 
 const { red, pine, blue, white, mint } = accents;
 const LIGHT_COLORS = [red, pine, blue, white, red, mint, blue];
 
-/** Below this window height, the lock screens drop the gift box and use smaller keys. */
-export const COMPACT_HEIGHT = 760;
-
 export default function LockLayout({ title, children }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const { isShort } = useCompactLayout();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -25,10 +23,13 @@ export default function LockLayout({ title, children }) {
     >
       <StringLights colors={LIGHT_COLORS} />
       <ScrollBody
-        contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + spacing.sm }]}
+        contentContainerStyle={[
+          styles.body,
+          { gap: isShort ? spacing.sm : spacing.lg, paddingBottom: insets.bottom + spacing.sm },
+        ]}
       >
         <View style={styles.heading}>
-          {!isCompact && <GiftBox size={68} />}
+          {!isShort && <GiftBox size={68} />}
           <Text role="heading" variant="title" isCentered>
             {title}
           </Text>
@@ -41,6 +42,6 @@ export default function LockLayout({ title, children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  body: { justifyContent: 'center', gap: spacing.sm },
+  body: { justifyContent: 'center' },
   heading: { alignItems: 'center', gap: spacing.sm },
 });

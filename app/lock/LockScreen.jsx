@@ -7,6 +7,7 @@ import TextButton from '@/components/TextButton';
 import { useDevice } from '@/context/DeviceContext';
 import { useGiftData } from '@/context/GiftDataContext';
 import { useLock } from '@/context/LockContext';
+import { usePalette } from '@/context/PaletteContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useBiometricEnrollment } from '@/hooks/useBiometricEnrollment';
 import { clearAttempts } from '@/workflows/pin';
@@ -16,6 +17,7 @@ import PinRecovery from './PinRecovery';
 
 export default function LockScreen() {
   const device = useDevice();
+  const palette = usePalette();
   const { biometricEnabled } = useGiftData().settings;
   const { lockReason, unlock } = useLock();
   const [isResetting, setIsResetting] = useState(false);
@@ -41,7 +43,7 @@ export default function LockScreen() {
   if (isResetting) {
     return (
       <LockLayout title="Forgot your PIN?">
-        <Card>
+        <Card style={{ backgroundColor: palette.sheet }}>
           <ResetForm message="A PIN can't be recovered. The only way back in is to delete every list and photo in Garland. If you have a backup, you can restore it afterwards." />
           <Button
             label="Back to the PIN"

@@ -45,13 +45,13 @@ export default function PinPrompt({
 }
 
 const styles = StyleSheet.create({
-  prompt: { marginTop: -spacing.sm },
+  prompt: { gap: spacing.sm, marginTop: -spacing.sm },
   dots: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    height: 48,
+    height: 32,
   },
   dot: { width: 16, height: 16, borderWidth: 2, borderRadius: radii.pill },
 });

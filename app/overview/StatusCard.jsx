@@ -55,7 +55,7 @@ export default function StatusCard({ gifts, summaries }) {
                 {count}
               </Text>
             </View>
-            <Text variant="caption" color="secondary">
+            <Text variant="legend" color="secondary">
               {label}
             </Text>
           </Touchable>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
-    marginHorizontal: -spacing.sm,
+    marginHorizontal: -spacing.lg,
   },
   legendItem: { flexGrow: 1, alignItems: 'center' },
   count: { flexDirection: 'row', alignItems: 'center', gap: 6 },

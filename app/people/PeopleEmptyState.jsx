@@ -9,6 +9,7 @@ import StateMessage from '@/components/StateMessage';
 import TextButton from '@/components/TextButton';
 import { accents, radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useFilePickers } from '@/hooks/useFilePickers';
 
 const LIGHT_COLORS = [accents.yellow, accents.blue, accents.lavender, accents.cyan, accents.mint];
@@ -16,10 +17,17 @@ const LIGHT_COLORS = [accents.yellow, accents.blue, accents.lavender, accents.cy
 export default function PeopleEmptyState() {
   const navigation = useNavigation();
   const { pickListFile, pickBackup } = useFilePickers();
+  const { isShort } = useCompactLayout();
   const illustration = (
-    <View style={[styles.illustration, { backgroundColor: usePalette().tones.yellow.fill }]}>
+    <View
+      style={[
+        styles.illustration,
+        isShort && styles.shortIllustration,
+        { backgroundColor: usePalette().tones.yellow.fill },
+      ]}
+    >
       <StringLights colors={LIGHT_COLORS} />
-      <GiftBox size={112} />
+      <GiftBox size={isShort ? 64 : 112} />
     </View>
   );
   return (
@@ -59,6 +67,7 @@ const styles = StyleSheet.create({
     paddingBottom: 36,
     borderRadius: radii.card,
   },
+  shortIllustration: { gap: 0, paddingBottom: spacing.lg },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -12,6 +12,8 @@ import { useFormatCents, useGiftData } from '@/context/GiftDataContext';
 import { joinParts } from '@/domain/text';
 import { getRecipientTone } from '@/domain/tones';
 
+const LONG_NAME_LENGTH = 24;
+
 export default function RecipientCard({ summary }) {
   const navigation = useNavigation();
   const { groupsById } = useGiftData();
@@ -38,7 +40,7 @@ export default function RecipientCard({ summary }) {
           avatar
         )}
         <View style={styles.text}>
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant={name.length > LONG_NAME_LENGTH ? 'section' : 'headline'}>
             {name}
           </Text>
           <Text variant="detail" color="secondary">

@@ -12,6 +12,7 @@ import { sortByStatus } from '@/domain/gifts';
 import { buildRecipientDocument } from '@/domain/printDocuments';
 import { getStoreName } from '@/domain/stores';
 import { formatCount } from '@/domain/text';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useGiftSelection } from '@/hooks/useGiftSelection';
 import { usePrint } from '@/hooks/usePrint';
 import RecipientCard from './RecipientCard';
@@ -22,6 +23,7 @@ export default function RecipientScreen({ navigation, route }) {
   const { summariesById, storesById } = useGiftData();
   const selection = useGiftSelection();
   const print = usePrint();
+  const { isNarrow } = useCompactLayout();
   const summary = summariesById.get(recipientId);
   // The recipient was just deleted, and this screen is closing.
   if (!summary) return null;
@@ -54,6 +56,7 @@ export default function RecipientScreen({ navigation, route }) {
         <FieldRow>
           <Button
             label="Add from note"
+            icon={isNarrow ? undefined : 'document-text-outline'}
             variant="secondary"
             onPress={open('Note')}
             style={styles.button}

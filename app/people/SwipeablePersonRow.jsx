@@ -1,5 +1,5 @@
 /** A person's card that reveals Delete on a swipe. Screen readers get Delete as an action. */
-import { memo, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Icon from '@/components/Icon';
@@ -14,13 +14,29 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 function SwipeablePersonRow({ summary, groupTone, onOpen, onDelete }) {
   const palette = usePalette();
   const swipeableRef = useRef(null);
+  const isSwipedRef = useRef(false);
   const { recipient } = summary;
+
+  // A new callback would rebuild the gesture.
+  const markSwiped = useCallback(() => {
+    isSwipedRef.current = true;
+  }, []);
+  const markClosed = useCallback(() => {
+    isSwipedRef.current = false;
+  }, []);
 
   // A recycled row would otherwise stay open for the next person.
   useEffect(() => {
     const swipeable = swipeableRef.current;
-    return () => swipeable.reset();
+    return () => {
+      swipeable.reset();
+      isSwipedRef.current = false;
+    };
   }, [recipient.id]);
+
+  function handlePress() {
+    if (!isSwipedRef.current) onOpen(recipient);
+  }
 
   async function handleDelete() {
     if (!(await onDelete(recipient))) swipeableRef.current?.close();
@@ -46,6 +62,8 @@ function SwipeablePersonRow({ summary, groupTone, onOpen, onDelete }) {
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={markSwiped}
+      onSwipeableClose={markClosed}
       renderRightActions={renderDeleteAction}
       containerStyle={styles.row}
     >
@@ -54,7 +72,7 @@ function SwipeablePersonRow({ summary, groupTone, onOpen, onDelete }) {
         groupTone={groupTone}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleDelete}
-        onPress={() => onOpen(recipient)}
+        onPress={handlePress}
       />
     </ReanimatedSwipeable>
   );

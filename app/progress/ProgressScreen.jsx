@@ -22,7 +22,7 @@ import { usePrint } from '@/hooks/usePrint';
 
 export default function ProgressScreen({ navigation, route: { params } }) {
   const data = useGiftData();
-  const { tones } = usePalette();
+  const { tones, border } = usePalette();
   const formatCents = useFormatCents();
   const selection = useGiftSelection();
   const print = usePrint();
@@ -68,35 +68,39 @@ export default function ProgressScreen({ navigation, route: { params } }) {
     };
   });
 
-  const header = (
-    <>
-      <TabHeader title="Progress" hasSearch />
-      <View style={styles.toolbar}>
-        <View style={styles.chips}>
-          <ChipRow
-            chips={sections.map(({ key, title, gifts }) => ({
-              id: key,
-              label: `${title} ${gifts.length}`,
-            }))}
-            onSelect={(status) => navigation.setParams({ status })}
-          />
-        </View>
-        <TextButton label="Select" onPress={selection.start} />
+  const toolbar = (
+    <View style={styles.toolbar}>
+      <View style={styles.chips}>
+        <ChipRow
+          chips={sections.map(({ key, title, gifts }) => ({
+            id: key,
+            label: `${title} ${gifts.length}`,
+          }))}
+          onSelect={(status) => navigation.setParams({ status })}
+        />
       </View>
-    </>
+      {!selection.isActive && (
+        <>
+          <View style={[styles.divider, { backgroundColor: border }]} />
+          <TextButton label="Select" onPress={selection.start} />
+        </>
+      )}
+    </View>
   );
   return (
     <GiftListScreen
       selection={selection}
       sections={sections}
-      header={header}
+      header={<TabHeader title="Progress" hasSearch />}
+      toolbar={toolbar}
       scrollTarget={scrollTarget}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.lg },
+  toolbar: { flexDirection: 'row', paddingRight: spacing.lg },
+  divider: { width: 1, marginVertical: spacing.xs, marginRight: spacing.sm },
   chips: { flex: 1 },
   statusIcon: { marginRight: spacing.sm },
 });

@@ -36,6 +36,7 @@ export default function GiftListScreen({
   selection,
   sections,
   header,
+  toolbar,
   footer,
   scrollTarget,
   ...listProps
@@ -97,6 +98,7 @@ export default function GiftListScreen({
   if (!isActive) {
     return (
       <Screen header={header} footer={footer}>
+        {toolbar}
         {list}
       </Screen>
     );
@@ -111,6 +113,7 @@ export default function GiftListScreen({
       header={<Header title={`${selectedGifts.length} selected`} leading={closeButton} />}
       footer={<SelectionBar gifts={selectedGifts} actions={actions} onDone={selection.end} />}
     >
+      {toolbar}
       {list}
     </Screen>
   );

@@ -16,7 +16,7 @@ function describeProgress(summary, formatCents) {
   if (summary.isOverBudget) {
     return { text: `${formatCents(-summary.remainingCents)} over budget`, color: 'danger' };
   }
-  if (summary.isDone) return { text: 'All wrapped', color: 'primary' };
+  if (summary.isDone) return { text: 'All wrapped', color: 'primary', icon: 'checkmark-circle' };
   if (summary.toBuyCount > 0) return { text: `${summary.toBuyCount} to buy` };
   return summary.toWrapCount > 0 ? { text: `${summary.toWrapCount} to wrap` } : null;
 }
@@ -57,10 +57,8 @@ export default function PersonCard({ summary, groupTone, ...touchableProps }) {
               variant={progress.color ? 'captionStrong' : 'caption'}
               color={progress.color ?? 'secondary'}
             >
-              {progress.text}{' '}
-              {progress.color === 'primary' && (
-                <Icon name="checkmark-circle" size={13} color="primary" />
-              )}
+              {progress.icon && <Icon name={progress.icon} size={13} color={progress.color} />}
+              {progress.icon ? `\u00A0${progress.text}` : progress.text}
             </Text>
           )}
         </Text>

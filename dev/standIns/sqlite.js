@@ -40,6 +40,8 @@ export function createSqliteStandIn(SQL, initialBytes) {
 
     /** Opens a new connection. As when a process ends, an open transaction is rolled back. */
     async openDatabase() {
+      // A savepoint starts a transaction if there is none, so that ROLLBACK is always valid.
+      database.exec('SAVEPOINT closing; ROLLBACK');
       const bytes = database.export();
       database.close();
       database = new SQL.Database(bytes);
