@@ -26,13 +26,17 @@ const pageOptions = {
   timezoneId: 'America/New_York',
 };
 
-/** Playwright's `webServer` that exports the project in dev/ and serves it. */
-const previewServer = {
-  command: `npx expo export --platform web && npx expo serve --port ${PREVIEW_PORT}`,
-  cwd: __dirname,
-  port: PREVIEW_PORT,
-  env: { EXPO_OFFLINE: '1' },
-  timeout: 600_000,
-};
+/** Returns the Playwright `webServer` that exports the Expo project in `directory` and serves it. */
+function createExportServer(directory, port) {
+  return {
+    command: `npx expo export --platform web && npx expo serve --port ${port}`,
+    cwd: directory,
+    port,
+    env: { EXPO_OFFLINE: '1' },
+    timeout: 600_000,
+  };
+}
 
-module.exports = { launchOptions, pageOptions, previewServer };
+const previewServer = createExportServer(__dirname, PREVIEW_PORT);
+
+module.exports = { createExportServer, launchOptions, pageOptions, previewServer };

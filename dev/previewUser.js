@@ -40,6 +40,14 @@ function createPreviewUser(page) {
     type: (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text),
     pick: (name, label) => page.getByRole('combobox', { name }).selectOption({ label }),
 
+    async swipeLeft(name) {
+      const { x, y, width } = await findControl(name).boundingBox();
+      await page.mouse.move(x + width - 20, y + 30);
+      await page.mouse.down();
+      await page.mouse.move(x + width - 160, y + 30, { steps: 10 });
+      await page.mouse.up();
+    },
+
     /** Runs `action`, which shares a file, and returns the downloaded file's path. */
     async downloadFile(action) {
       const [download] = await Promise.all([page.waitForEvent('download'), action()]);

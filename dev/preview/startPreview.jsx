@@ -1,5 +1,6 @@
 /** Runs the app in a browser, on the stand-ins. docs/development.md lists the query parameters. */
 import './applyFontScale';
+import './keepCoveredLayout';
 import { registerRootComponent } from 'expo';
 import { LogBox } from 'react-native';
 import App from '@/app/App';
@@ -12,6 +13,8 @@ LogBox.ignoreLogs([
   'props.pointerEvents is deprecated',
 ]);
 
+performance.mark('stand-ins-start');
 createPreviewDevice(new URLSearchParams(window.location.search)).then((device) => {
+  performance.measure('stand-ins', 'stand-ins-start');
   registerRootComponent(() => <App device={device} />);
 });

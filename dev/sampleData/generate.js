@@ -15,8 +15,13 @@ const ADJECTIVES = 'Wool Wooden Tiny Deluxe Red Vintage Travel Cozy Glass Garden
 const NOUNS = 'scarf puzzle mug lamp kite book blanket teapot robot candle socks game'.split(' ');
 const STORE_NAMES = [...PRESET_STORE_NAMES.slice(0, 9), undefined];
 
+export const SAMPLE_SIZES = {
+  small: { personCount: 35, giftCount: 150, seed: 11 },
+  large: { personCount: 350, giftCount: 1500, seed: 12 },
+};
+
 /** Returns `nextInteger(limit)`, a linear congruential generator of integers below `limit`. */
-export function createRandom(seed) {
+function createRandom(seed) {
   let value = seed;
   return (limit) => {
     value = (Math.imul(value, 1_664_525) + 1_013_904_223) >>> 0;

@@ -5,7 +5,7 @@ import { createGifts } from '@/database/gifts';
 import { upsertRows, createId } from '@/database/tables';
 import { savePhoto } from '@/workflows/photoFiles';
 import { EXTREME_PEOPLE, FAMILY_PEOPLE } from './people';
-import { generatePeople } from './generate';
+import { generatePeople, SAMPLE_SIZES } from './generate';
 
 export const TEST_PIN = '1234';
 
@@ -13,8 +13,8 @@ const SAMPLES = {
   empty: () => [],
   family: () => FAMILY_PEOPLE,
   extremes: () => EXTREME_PEOPLE,
-  small: () => generatePeople({ personCount: 35, giftCount: 150, seed: 11 }),
-  large: () => generatePeople({ personCount: 350, giftCount: 1500, seed: 12 }),
+  small: () => generatePeople(SAMPLE_SIZES.small),
+  large: () => generatePeople(SAMPLE_SIZES.large),
 };
 
 function listNamed(names) {

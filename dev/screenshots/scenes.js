@@ -22,14 +22,6 @@ const scrollDown = async ({ page }) => {
   await page.mouse.wheel(0, 3000);
 };
 
-async function swipeFirstPerson({ page, findControl }) {
-  const { x, y, width } = await findControl(/^Ana,/).boundingBox();
-  await page.mouse.move(x + width - 20, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 160, y + 30, { steps: 10 });
-  await page.mouse.up();
-}
-
 async function openOwnBackup(user) {
   const backupPath = await user.downloadFile(() => user.tap(/^Back up everything/));
   await user.chooseFile(() => user.tap('Restore a backup'), backupPath);
@@ -59,7 +51,7 @@ const SCENES = {
   'people-end': { steps: [scrollDown] },
   'people-filtered': { steps: [/^To wrap/] },
   'people-add-menu': { steps: ['Add'] },
-  'people-swipe': { steps: [swipeFirstPerson] },
+  'people-swipe': { steps: [(user) => user.swipeLeft(ANA)] },
   'people-new-season': { query: JANUARY },
   'group-menu': { steps: ['Options for Family'] },
   'group-prompt-error': { steps: ['Add', choose('New group'), 'Add group'] },

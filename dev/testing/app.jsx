@@ -53,7 +53,7 @@ export async function renderApp({ date = TEST_DATE, prepare, ...options } = {}) 
 }
 
 /** Matches the label only, so that a control is not also found by the text inside it. */
-function queryControls(name) {
+export function queryControls(name) {
   return screen
     .queryAllByLabelText(name)
     .filter(({ props }) => CONTROL_ROLES.test(props.role ?? props.accessibilityRole));

@@ -7,9 +7,9 @@ jest.mock(
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
-// There is no layout under Jest, so FlashList is told that its window holds 25 rows.
+// There is no layout under Jest, so FlashList is told that its window is a phone's screen.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measureWindow = () => ({ x: 0, y: 0, width: 390, height: 1800 });
+  const measureWindow = () => ({ x: 0, y: 0, width: 390, height: 844 });
   return {
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
     measureParentSize: measureWindow,
