@@ -28,23 +28,30 @@ export default function Row({
 }) {
   const { fill } = usePalette().tones[tone];
   const Main = touchableProps.onPress ? Touchable : View;
+  const text = (
+    <View style={styles.text}>
+      <Text variant="bodyStrong" numberOfLines={3} {...titleProps}>
+        {title}
+      </Text>
+      {Boolean(subtitle) && (
+        <Text variant="caption" color="secondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <View style={[styles.row, { backgroundColor: fill }]}>
       <Main style={[styles.main, { flexBasis: MIN_MAIN_WIDTH + leadingWidth }]} {...touchableProps}>
         {leading}
-        <View style={styles.content}>
-          <View style={styles.text}>
-            <Text variant="bodyStrong" numberOfLines={3} {...titleProps}>
-              {title}
-            </Text>
-            {Boolean(subtitle) && (
-              <Text variant="caption" color="secondary" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            )}
+        {trailing ? (
+          <View style={styles.content}>
+            {text}
+            {trailing}
           </View>
-          {trailing}
-        </View>
+        ) : (
+          text
+        )}
         {hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
       </Main>
       {accessory && <View style={styles.accessory}>{accessory}</View>}

@@ -1,9 +1,10 @@
 /** The heading of a list section, with an optional `leading` icon, `caption` and `action`. */
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/constants/tokens';
 import Text from './Text';
 
-export default function SectionHeader({ title, leading, caption, action }) {
+function SectionHeader({ title, leading, caption, action }) {
   return (
     <View style={styles.header}>
       {leading}
@@ -21,6 +22,8 @@ export default function SectionHeader({ title, leading, caption, action }) {
     </View>
   );
 }
+
+export default memo(SectionHeader);
 
 const styles = StyleSheet.create({
   header: {

@@ -1,11 +1,12 @@
 /** The repository, its current snapshot (see domain/giftData.js) and the money format. */
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
   useContext,
   useDeferredValue,
   useMemo,
+  useState,
   useSyncExternalStore,
 } from 'react';
 import { formatMoney } from '@/domain/money';
@@ -29,12 +30,21 @@ export function GiftDataProvider({ repository, children }) {
   );
 }
 
-/** Wraps a screen, so that after a write the focused screen renders before the others do. */
+/** Wraps a stack screen, so that after a write the focused screen renders before those below it. */
 export function ScreenDataProvider({ children }) {
   const data = useGiftData();
   const deferredData = useDeferredValue(data);
   const isFocused = useIsFocused();
   return <GiftDataContext value={isFocused ? data : deferredData}>{children}</GiftDataContext>;
+}
+
+/** Wraps a tab, which keeps its last data while another tab is current and catches up on return. */
+export function TabDataProvider({ routeKey, children }) {
+  const data = useGiftData();
+  const isCurrent = useNavigationState((state) => state.routes[state.index].key === routeKey);
+  const [shownData, setShownData] = useState(data);
+  if (isCurrent && shownData !== data) setShownData(data);
+  return <GiftDataContext value={shownData}>{children}</GiftDataContext>;
 }
 
 export function useRepository() {

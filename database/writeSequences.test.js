@@ -1,5 +1,5 @@
 /** Random sequences of writes and undos, checked against totals that SQL calculates. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { STATUSES } from '@/constants/statuses';
 import { generatePeople } from '@/dev/sampleData/generate';
 import { createTestServices, readStoredTables } from '@/dev/testing/services';

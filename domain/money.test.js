@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
 import amountCases from '@/dev/fixtures/amounts.json';
 import { UserError } from './errors';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
 import noteCases from '@/dev/fixtures/note-lines.json';
 import { parseGiftTitle } from './fields';

@@ -27,10 +27,10 @@ import ImportListScreen from '@/app/sharing/ImportListScreen';
 import ShareScreen from '@/app/sharing/ShareScreen';
 import ManageStoresScreen from '@/app/stores/ManageStoresScreen';
 import ShoppingListScreen from '@/app/stores/ShoppingListScreen';
-import { useRepository } from '@/context/GiftDataContext';
+import { ScreenDataProvider, useRepository } from '@/context/GiftDataContext';
 import { usePalette } from '@/context/PaletteContext';
 import { usePendingImport } from '@/context/PendingImportContext';
-import { renderScreenLayout } from './screenLayout';
+
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -85,7 +85,10 @@ export default function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenDataProvider>{children}</ScreenDataProvider>}
+      >
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -5,8 +5,8 @@ import OverviewScreen from '@/app/overview/OverviewScreen';
 import PeopleScreen from '@/app/people/PeopleScreen';
 import ProgressScreen from '@/app/progress/ProgressScreen';
 import StoresScreen from '@/app/stores/StoresScreen';
-import { useRepository } from '@/context/GiftDataContext';
-import { renderScreenLayout } from './screenLayout';
+import { TabDataProvider, useRepository } from '@/context/GiftDataContext';
+
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -24,7 +24,9 @@ export default function TabNavigator() {
     <Tab.Navigator
       initialRouteName={initialTab}
       screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayout}
+      screenLayout={({ route, children }) => (
+        <TabDataProvider routeKey={route.key}>{children}</TabDataProvider>
+      )}
       screenListeners={({ route }) => ({ focus: () => rememberTab(route.name) })}
       tabBar={(props) => <TabBar {...props} />}
     >

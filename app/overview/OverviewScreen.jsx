@@ -7,11 +7,11 @@ import NewSeasonCard from '@/components/NewSeasonCard';
 import Avatar from '@/components/people/Avatar';
 import Row from '@/components/Row';
 import SectionHeader from '@/components/SectionHeader';
+import TotalsCard from '@/components/TotalsCard';
 import { useFormatCents, useGiftData } from '@/context/GiftDataContext';
 import { sortBy } from '@/domain/collections';
 import CountdownCard from './CountdownCard';
 import StatusCard from './StatusCard';
-import TotalsCard from '@/components/TotalsCard';
 
 export default function OverviewScreen({ navigation }) {
   const { summaries, gifts } = useGiftData();

@@ -1,20 +1,19 @@
 /** The Stores tab: each store that has a gift to buy or on its way. */
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import Amount from '@/components/Amount';
-import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import List from '@/components/layout/List';
 import Screen from '@/components/layout/Screen';
 import TabHeader from '@/components/layout/TabHeader';
 import NoGiftsState from '@/components/NoGiftsState';
-import Row from '@/components/Row';
 import Text from '@/components/Text';
 import { spacing } from '@/constants/tokens';
 import { useFormatCents, useGiftData } from '@/context/GiftDataContext';
 import { sumPrices } from '@/domain/budget';
-import { listShoppingLists, NO_STORE_TITLE } from '@/domain/shoppingList';
-import { formatCount, getMonogram, joinParts } from '@/domain/text';
+import { listShoppingLists } from '@/domain/shoppingList';
+import { formatCount, joinParts } from '@/domain/text';
 import { useToday } from '@/hooks/useToday';
+import StoreRow from './StoreRow';
 
 function describeCounts({ toBuy, boughtToday, onTheWay }) {
   return joinParts(
@@ -29,6 +28,10 @@ export default function StoresScreen({ navigation }) {
   const formatCents = useFormatCents();
   const lists = listShoppingLists(data, useToday());
   const toBuy = lists.flatMap((list) => list.toBuy);
+  const openStore = useCallback(
+    (storeId) => navigation.navigate('ShoppingList', { storeId }),
+    [navigation],
+  );
   const manageButton = (
     <Button
       label="Manage stores"
@@ -53,34 +56,14 @@ export default function StoresScreen({ navigation }) {
     );
   }
 
-  function renderStore({ item: list }) {
-    const { store } = list;
-    const title = store?.name ?? NO_STORE_TITLE;
-    const subtitle = describeCounts(list);
-    const hasAmount = list.toBuy.length > 0;
-    return (
-      <Row
-        label={[title, subtitle, hasAmount && formatCents(list.toBuyCents)]
-          .filter(Boolean)
-          .join(', ')}
-        title={title}
-        subtitle={subtitle}
-        tone={store?.tone}
-        leading={
-          <Badge
-            icon={store ? undefined : 'help'}
-            letters={getMonogram(title)}
-            tone={store?.tone}
-            isSquare
-            isOnCard
-          />
-        }
-        trailing={hasAmount && <Amount cents={list.toBuyCents} />}
-        hasChevron
-        onPress={() => navigation.navigate('ShoppingList', { storeId: store?.id ?? null })}
-      />
-    );
-  }
+  const renderStore = ({ item: list }) => (
+    <StoreRow
+      store={list.store}
+      counts={describeCounts(list)}
+      toBuyCents={list.toBuy.length > 0 ? list.toBuyCents : null}
+      onOpen={openStore}
+    />
+  );
 
   return (
     <Screen header={<TabHeader title="Stores" hasSearch />}>

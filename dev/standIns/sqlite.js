@@ -14,7 +14,12 @@ export function createSqliteStandIn(SQL, initialBytes) {
     const statement = database.prepare(sql, parameters);
     try {
       const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
+      const columnNames = statement.getColumnNames();
+      while (statement.step()) {
+        const row = {};
+        statement.get().forEach((value, index) => (row[columnNames[index]] = value));
+        rows.push(row);
+      }
       return rows;
     } finally {
       statement.free();

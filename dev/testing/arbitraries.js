@@ -1,5 +1,5 @@
 /** Random data for property tests. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
 import { STATUSES } from '@/constants/statuses';
 import { cleanLine } from '@/domain/text';

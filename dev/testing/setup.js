@@ -1,5 +1,5 @@
 /** Runs before each Jest file: library mocks, seeded property tests, and no console warnings. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 jest.mock(
   'react-native-safe-area-context',
