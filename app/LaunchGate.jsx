@@ -8,7 +8,7 @@ import { useCallback, useEffect } from 'react';
 import { useDevice } from '@/context/DeviceContext';
 import { GiftDataProvider } from '@/context/GiftDataContext';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
-import { launch } from '@/workflows/launch';
+import { launchApp } from '@/workflows/launch';
 import FailureScreen from './FailureScreen';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Poppins_700Bold, ...Ionicons.font };
@@ -20,7 +20,7 @@ export default function LaunchGate({ children }) {
     value: repository,
     error,
     reload,
-  } = useAsyncResult(useCallback(() => launch(device), [device]));
+  } = useAsyncResult(useCallback(() => launchApp(device), [device]));
   const isReady = Boolean((areFontsLoaded || fontError) && (repository || error));
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { sizes } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
+import { joinLabel } from '@/domain/text';
 import Row from './Row';
 
 const BOX_SIZE = 26;
@@ -33,7 +34,7 @@ export default function CheckRow({
     <Row
       role="checkbox"
       aria-checked={isChecked}
-      label={label ?? [title, subtitle].filter(Boolean).join(', ')}
+      label={label ?? joinLabel(title, subtitle)}
       title={title}
       subtitle={subtitle}
       onPress={handlePress}

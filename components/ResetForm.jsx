@@ -1,29 +1,20 @@
-/** The typed confirmation that deletes all data. On success the app starts over. */
+/** The typed confirmation that starts the deletion of all data. */
 import { useState } from 'react';
 import { useLock } from '@/context/LockContext';
-import { describeError } from '@/domain/errors';
 import { toNameKey } from '@/domain/text';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import Button from './Button';
 import TextField from './forms/TextField';
 import Text from './Text';
 
 export default function ResetForm({ message }) {
-  const { resetApp } = useLock();
-  const runExclusively = useExclusiveAction();
+  const { startReset } = useLock();
   const [text, setText] = useState('');
-  const [errorMessage, setErrorMessage] = useState();
-
-  const reset = () =>
-    runExclusively(() => resetApp().catch((error) => setErrorMessage(describeError(error))));
-
   return (
     <>
       <Text>{message}</Text>
       <TextField
         label="Type DELETE to confirm"
         value={text}
-        error={errorMessage}
         autoCapitalize="characters"
         autoCorrect={false}
         onChangeText={setText}
@@ -32,7 +23,7 @@ export default function ResetForm({ message }) {
         label="Delete everything"
         variant="danger"
         disabled={toNameKey(text) !== 'delete'}
-        onPress={reset}
+        onPress={startReset}
       />
     </>
   );

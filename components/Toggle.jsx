@@ -1,4 +1,4 @@
-/** The picture of a switch. The row around it is the control. */
+/** The visual state of a switch. The row around it is the control. */
 import { StyleSheet, View } from 'react-native';
 import { radii } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';

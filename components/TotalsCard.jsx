@@ -10,7 +10,7 @@ import Text from './Text';
 export default function TotalsCard({ summaries }) {
   const formatCents = useFormatCents();
   const totals = calculateTotals(summaries);
-  const isOverBudget = totals.remainingCents < 0;
+  const { isOverBudget } = totals;
   const unpricedCount = summaries
     .flatMap(({ gifts }) => gifts)
     .filter((gift) => gift.priceCents === null).length;

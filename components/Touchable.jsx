@@ -1,13 +1,17 @@
 /** The base of every control: a button by default, with a pressed and a disabled look. */
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { sizes } from '@/constants/tokens';
+import { BehindLockContext } from '@/context/LockContext';
 
 export default function Touchable({ label, role = 'button', disabled, style, ...props }) {
+  // A hardware keyboard can still focus and press a hidden control.
+  const isBehindLock = useContext(BehindLockContext);
   return (
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      disabled={disabled || isBehindLock}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,20 +1,22 @@
 /** Whether the app is locked, and the relock on resume. */
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { shouldRelock } from '@/domain/lockPolicy';
-import { deleteAllData } from '@/workflows/lockSettings';
-import { useGiftData, useServices } from './GiftDataContext';
+import { useDevice } from './DeviceContext';
+import { useGiftData } from './GiftDataContext';
 
 const LockContext = createContext(null);
 
+/** True for the views that are hidden behind the lock screen. */
+export const BehindLockContext = createContext(false);
+
 export function LockProvider({ children }) {
-  const services = useServices();
-  const { device } = services;
+  const device = useDevice();
   const { lockEnabled } = useGiftData().settings;
   // "launch", "resume" or "manual" while locked, and otherwise null.
   const [lockReason, setLockReason] = useState(lockEnabled ? 'launch' : null);
   const [hasUnlocked, setHasUnlocked] = useState(!lockEnabled);
   const [isInBackground, setIsInBackground] = useState(false);
-  const [resetCount, setResetCount] = useState(0);
+  const [isResetting, setIsResetting] = useState(false);
 
   useEffect(() => {
     // Android rejects while it has no activity. The next resume applies the protection again.
@@ -39,26 +41,22 @@ export function LockProvider({ children }) {
     });
   }, [device, lockEnabled]);
 
-  const value = useMemo(() => {
-    function unlock() {
+  const [actions] = useState(() => ({
+    unlock() {
       setLockReason(null);
       setHasUnlocked(true);
-    }
-    return {
-      lockReason,
-      hasUnlocked,
-      // Content is also covered in the background, so that no frame of it shows before a relock.
-      isCovered: lockReason !== null || isInBackground,
-      resetCount,
-      unlock,
-      lockNow: () => setLockReason('manual'),
-      async resetApp() {
-        await deleteAllData(services);
-        setResetCount((count) => count + 1);
-        unlock();
-      },
-    };
-  }, [services, lockReason, hasUnlocked, isInBackground, resetCount]);
+    },
+    lockNow: () => setLockReason('manual'),
+    startReset: () => setIsResetting(true),
+    endReset: () => setIsResetting(false),
+  }));
+
+  // Content is also covered in the background, so that no frame of it shows before a relock.
+  const isCovered = lockReason !== null || isInBackground;
+  const value = useMemo(
+    () => ({ lockReason, hasUnlocked, isCovered, isResetting, ...actions }),
+    [lockReason, hasUnlocked, isCovered, isResetting, actions],
+  );
 
   return <LockContext value={value}>{children}</LockContext>;
 }

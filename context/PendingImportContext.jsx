@@ -31,7 +31,10 @@ export function PendingImportProvider({ children }) {
     );
     setPendingImport((current) => (current?.id === id ? { id, ...outcome } : current));
   }, []);
-  const clearImport = useCallback(() => setPendingImport(null), []);
+  const clearImport = useCallback(
+    (id) => setPendingImport((current) => (current?.id === id ? null : current)),
+    [],
+  );
 
   useEffect(
     () => device.links.subscribeToFiles((uri) => startImport(readIncomingList(device, uri))),

@@ -79,7 +79,7 @@ export const MIGRATIONS = [CREATE_TABLES];
  * Applies the pending `migrations`, each in one transaction with its `user_version`.
  * @throws {UserError} If the database is newer than `migrations`. It is left untouched.
  */
-export async function migrate(connection, migrations = MIGRATIONS) {
+export async function applyMigrations(connection, migrations = MIGRATIONS) {
   const [{ user_version: version }] = await connection.selectAll('PRAGMA user_version');
   if (version > migrations.length) {
     throw new UserError(

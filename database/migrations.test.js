@@ -1,7 +1,7 @@
 import { createTestDevice, createTestServices, readFixture } from '@/dev/testing/services';
 import { calculateTotals } from '@/domain/budget';
 import { summarizePastSeason } from '@/domain/seasons';
-import { migrate, MIGRATIONS } from './migrations';
+import { applyMigrations, MIGRATIONS } from './migrations';
 import { openRepository } from './repository';
 
 describe('a version-1 database', () => {
@@ -31,7 +31,7 @@ test('a failing migration rolls back together with its version', async () => {
   const { device } = await createTestServices();
   const connection = await device.openDatabase();
   const failingMigration = 'CREATE TABLE added (id TEXT); DROP TABLE absent';
-  await expect(migrate(connection, [...MIGRATIONS, failingMigration])).rejects.toThrow(
+  await expect(applyMigrations(connection, [...MIGRATIONS, failingMigration])).rejects.toThrow(
     'no such table',
   );
   expect(await connection.selectAll('PRAGMA user_version')).toEqual([

@@ -8,7 +8,7 @@ import { buildGiftData } from '@/domain/giftData';
 import { collectPhotoNames } from '@/domain/photoNames';
 import { applyChanges, createChangeLog, drainChangeLog, revertChanges } from './changeLog';
 import { seedEmptyDatabase } from './dataset';
-import { migrate } from './migrations';
+import { applyMigrations } from './migrations';
 import { selectTables } from './tables';
 import { createQueue, runTransaction } from './transaction';
 import { selectUiState, upsertUiState } from './uiState';
@@ -26,7 +26,7 @@ function listPreviousPhotoNames(changes) {
 export async function openRepository({ openDatabase, clock, locale, photos }) {
   const connection = await openDatabase();
   await connection.execute(PRAGMAS);
-  await migrate(connection);
+  await applyMigrations(connection);
   await runTransaction(connection, () =>
     seedEmptyDatabase(connection, { now: clock.now(), currencySymbol: locale.currencySymbol }),
   );
@@ -59,7 +59,7 @@ export async function openRepository({ openDatabase, clock, locale, photos }) {
     deleteUnusedPhotos(listPreviousPhotoNames(expiredChanges));
   }
 
-  async function commit(operation, input, isUndoable) {
+  async function commitWrite(operation, input, isUndoable) {
     const transaction = { ...connection, data, timestamp: clock.now().toISOString() };
     const { result, changes } = await runTransaction(connection, async () => ({
       result: await operation(transaction, input),
@@ -89,12 +89,12 @@ export async function openRepository({ openDatabase, clock, locale, photos }) {
      *   and changed a row. It is valid until the next change.
      */
     write: (operation, input, { isUndoable = false } = {}) =>
-      enqueue(() => commit(operation, input, isUndoable)),
+      enqueue(() => commitWrite(operation, input, isUndoable)),
 
     /** Restores the rows from before the write of `undoToken`. An expired token does nothing. */
     undo: (undoToken) =>
       enqueue(async () => {
-        if (undoToken === undoableChanges) await commit(revertChanges, undoToken, false);
+        if (undoToken === undoableChanges) await commitWrite(revertChanges, undoToken, false);
       }),
 
     /** Expires `undoToken` and deletes the photos that were kept for it. */
@@ -115,7 +115,7 @@ export async function openRepository({ openDatabase, clock, locale, photos }) {
       }),
 
     /** Deletes the UI state and rebuilds the file, so that no deleted content remains in it. */
-    purge: () =>
+    purgeFile: () =>
       enqueue(async () => {
         await connection.execute('DELETE FROM uiState; VACUUM');
         uiState = {};

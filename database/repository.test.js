@@ -7,7 +7,7 @@ import {
   readStoredTables,
 } from '@/dev/testing/services';
 import { listIds } from '@/domain/collections';
-import { launch } from '@/workflows/launch';
+import { launchApp } from '@/workflows/launch';
 import {
   copyGift,
   createGifts,
@@ -162,7 +162,7 @@ describe('photo files', () => {
   test('a launch deletes the files that no row refers to', async () => {
     const { device, state } = await createServices();
     state.photoFiles.set('orphan.jpg', createJpegBytes('orphan'));
-    await launch(device);
+    await launchApp(device);
     expect(device.photos.listNames()).toEqual(['mug.jpg']);
   });
 });

@@ -13,7 +13,7 @@ import { searchGiftData } from '@/domain/search';
 import { listPastSeasonYears, summarizePastSeason } from '@/domain/seasons';
 import { buildSharedList } from '@/domain/sharedList';
 import { buildShoppingList } from '@/domain/shoppingList';
-import { launch } from '@/workflows/launch';
+import { launchApp } from '@/workflows/launch';
 import { updateRecipient } from './recipients';
 import { startSeason } from './seasons';
 
@@ -107,7 +107,7 @@ test('the totals count only the current season', async () => {
 
 test("a past gift's photo survives the cleanup at launch", async () => {
   const { device } = await createStartedServices();
-  await launch(device);
+  await launchApp(device);
   expect(device.photos.listNames()).toEqual(['scarf.jpg']);
 });
 

@@ -21,7 +21,7 @@ export function buildStoreRows(names, { isPreset, existingStores }) {
   }));
 }
 
-function assertNameIsFree(transaction, name, storeId) {
+function assertUniqueName(transaction, name, storeId) {
   const store = findStoreByName(transaction.data.stores, name);
   if (store && store.id !== storeId) {
     throw new UserError(`There is already a store called “${store.name}”.`);
@@ -45,13 +45,13 @@ export async function findOrCreateStores(transaction, { names }) {
 
 /** Creates a custom store and returns its id. */
 export async function createStore(transaction, { name }) {
-  assertNameIsFree(transaction, name);
+  assertUniqueName(transaction, name);
   const [storeId] = await findOrCreateStores(transaction, { names: [name] });
   return storeId;
 }
 
 export async function renameStore(transaction, { storeId, name }) {
-  assertNameIsFree(transaction, name, storeId);
+  assertUniqueName(transaction, name, storeId);
   await updateRows(transaction, 'stores', [storeId], { name, nameKey: toNameKey(name) });
 }
 

@@ -18,6 +18,16 @@ function clearInbox() {
   if (inbox.exists) inbox.list().forEach(deleteIfPresent);
 }
 
+/** Uses a handle, because on iOS `file.write` appends with a call that crashes on a full disk. */
+function appendBytes(file, bytes) {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 export const files = {
   /** Returns the URI of a cached copy of the chosen file, or null on cancellation. */
   async pickDocument() {
@@ -44,11 +54,11 @@ export const files = {
     };
   },
 
-  /** Creates an empty file to share. `append` takes a string or bytes. */
+  /** Creates an empty file to share.  */
   createShareFile(fileName) {
     const file = getCacheFile(SHARE_DIRECTORY, fileName);
     file.create({ overwrite: true });
-    return { uri: file.uri, append: (content) => file.write(content, { append: true }) };
+    return { uri: file.uri, append: (bytes) => appendBytes(file, bytes) };
   },
 
   deleteCachedFile,

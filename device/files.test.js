@@ -19,9 +19,9 @@ test.each([
 });
 
 test('a share file replaces an earlier one of the same name', async () => {
-  files.createShareFile('Ana.giftlist').append('old');
+  files.createShareFile('Ana.giftlist').append(new TextEncoder().encode('old'));
   const file = files.createShareFile('Ana.giftlist');
-  file.append('new');
+  file.append(new TextEncoder().encode('new'));
   expect(await files.readText(file.uri)).toBe('new');
 });
 

@@ -23,6 +23,8 @@ jest.mock('expo-crypto', () => ({
 }));
 
 const device = createDevice();
+const getAllAsync = jest.fn(async () => [{ id: 1 }]);
+openDatabaseAsync.mockResolvedValue({ getAllAsync });
 
 function listMembers(object) {
   return Object.entries(object)
@@ -44,9 +46,13 @@ test('a region without a currency falls back to $', () => {
   });
 });
 
+test('the database is opened once per process', async () => {
+  await device.openDatabase();
+  await device.openDatabase();
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
 test('SQL parameters are bound, not interpolated', async () => {
-  const getAllAsync = jest.fn(async () => [{ id: 1 }]);
-  openDatabaseAsync.mockResolvedValue({ getAllAsync });
   const connection = await device.openDatabase();
   expect(await connection.selectAll('SELECT ?', ['a'])).toEqual([{ id: 1 }]);
   expect(getAllAsync).toHaveBeenCalledWith('SELECT ?', ['a']);

@@ -3,9 +3,6 @@ import * as Linking from 'expo-linking';
 
 const FILE_URI_PATTERN = /^(content|file):/i;
 
-// getInitialURL keeps returning the launch URL, so it is read once per process.
-let hasReadLaunchUrl = false;
-
 export const links = {
   openWebAddress: (address) => Linking.openURL(address),
   openSettings: () => Linking.openSettings(),
@@ -15,10 +12,8 @@ export const links = {
     function handleUrl(url) {
       if (url && FILE_URI_PATTERN.test(url)) listener(url);
     }
-    if (!hasReadLaunchUrl) {
-      hasReadLaunchUrl = true;
-      Linking.getInitialURL().then(handleUrl);
-    }
+    // Once per subscription, not per process: a new Android activity reports its file only here.
+    Linking.getInitialURL().then(handleUrl);
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   },

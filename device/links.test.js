@@ -6,12 +6,20 @@ jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 
-test('the launch file is reported once, with its URI unchanged', async () => {
+test('the launch file is reported with its URI unchanged', async () => {
   const listener = jest.fn();
-  links.subscribeToFiles(listener);
   links.subscribeToFiles(listener);
   await Promise.resolve();
   expect(listener.mock.calls).toEqual([['content://mail/launch%20file']]);
+});
+
+test('the file of a recreated activity is reported too', async () => {
+  const listener = jest.fn();
+  links.subscribeToFiles(() => {});
+  Linking.getInitialURL.mockResolvedValueOnce('content://mail/second');
+  links.subscribeToFiles(listener);
+  await Promise.resolve();
+  expect(listener.mock.calls).toEqual([['content://mail/second']]);
 });
 
 test('only content and file URIs are reported', () => {

@@ -5,6 +5,10 @@ export function sumPrices(gifts) {
   return gifts.reduce((total, gift) => total + (gift.priceCents ?? 0), 0);
 }
 
+function isOverBudget(remainingCents) {
+  return remainingCents !== null && remainingCents < 0;
+}
+
 /**
  * Calculates one recipient's figures. `budgetCents` is null when there is no budget, and then
  * `remainingCents` is null too.
@@ -17,8 +21,7 @@ export function calculateBudget(budgetCents, gifts) {
     else spentCents += gift.priceCents ?? 0;
   }
   const remainingCents = budgetCents === null ? null : budgetCents - spentCents - plannedCents;
-  const isOverBudget = remainingCents !== null && remainingCents < 0;
-  return { spentCents, plannedCents, remainingCents, isOverBudget };
+  return { spentCents, plannedCents, remainingCents, isOverBudget: isOverBudget(remainingCents) };
 }
 
 /**
@@ -47,7 +50,7 @@ export function calculateTotals(summaries) {
       totals.remainingCents += remainingCents;
     }
   }
-  return totals;
+  return { ...totals, isOverBudget: isOverBudget(totals.remainingCents) };
 }
 
 /** Returns "$45.00 / $50.00", or "$45.00 spent" when `budgetCents` is null. */

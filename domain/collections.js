@@ -40,11 +40,13 @@ export function toggleValues(set, values) {
   return nextSet;
 }
 
-/** Caches `compute(object)` by the identity of `object`, which must be immutable. */
-export function memoizeByIdentity(compute) {
-  const cache = new WeakMap();
-  return (object) => {
-    if (!cache.has(object)) cache.set(object, compute(object));
-    return cache.get(object);
+/**
+ * Caches `compute(key)`. With the default WeakMap, `key` is an immutable object; pass a Map for a
+ * small set of strings.
+ */
+export function memoize(compute, cache = new WeakMap()) {
+  return (key) => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key);
   };
 }

@@ -1,14 +1,14 @@
 /** Builds the read model that screens use from the rows of the database. */
 import { calculateBudget } from './budget';
-import { groupBy, indexById, memoizeByIdentity, sortBy } from './collections';
+import { groupBy, indexById, memoize, sortBy } from './collections';
 import { toSearchKey } from './text';
 
-const getNameSortKey = memoizeByIdentity((record) => toSearchKey(record.name));
+const getNameSortKey = memoize((record) => toSearchKey(record.name));
 
 // A write replaces only the arrays of the tables that it changed, so these rarely run again.
-const sortByName = memoizeByIdentity((records) => sortBy(records, getNameSortKey));
-const sortGroups = memoizeByIdentity((groups) => sortBy(groups, (group) => group.sortOrder));
-const getIndex = memoizeByIdentity(indexById);
+const sortByName = memoize((records) => sortBy(records, getNameSortKey));
+const sortGroups = memoize((groups) => sortBy(groups, (group) => group.sortOrder));
+const getIndex = memoize(indexById);
 
 /** Returns a recipient's gifts with their budget figures and progress counts. */
 export function summarizeRecipient(recipient, gifts, budgetCents = recipient.budgetCents) {

@@ -1,5 +1,6 @@
 /** Parsing and formatting of amounts. Every amount in the app is an integer number of cents. */
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
+import { memoize } from './collections';
 import { UserError } from './errors';
 import { cleanLine, escapeRegExp } from './text';
 
@@ -14,6 +15,12 @@ export function buildSymbolPattern(currencySymbol = '$') {
   const anySymbol = '(?<!\\p{L})(?:US|CA|AU|NZ|HK|MX|[ACRS])\\$|(?!¢)\\p{Sc}';
   return `(?:${anySymbol}|(?<!\\p{L})${escapeRegExp(currencySymbol)}(?!\\p{L}))`;
 }
+
+// Hermes takes milliseconds to compile a pattern with Unicode classes, and does not cache it.
+const getOuterSymbolPattern = memoize((currencySymbol) => {
+  const symbol = buildSymbolPattern(currencySymbol);
+  return new RegExp(`^${symbol} ?| ?${symbol}$`, 'iu');
+}, new Map());
 
 /** Converts full-width and Arabic-Indic digits and separators to ASCII. */
 function toAsciiNumber(text) {
@@ -35,8 +42,7 @@ export function parseAmount(text, { decimalSeparator = '.', currencySymbol } = {
   const invalidMessage = `Enter an amount, like 25 or 19${decimalSeparator}99.`;
   if (line.length > MAX_AMOUNT_TEXT_LENGTH) throw new UserError(invalidMessage);
 
-  const symbol = buildSymbolPattern(currencySymbol);
-  const number = toAsciiNumber(line.replace(new RegExp(`^${symbol} ?| ?${symbol}$`, 'iu'), ''));
+  const number = toAsciiNumber(line.replace(getOuterSymbolPattern(currencySymbol), ''));
   if (/^[-−–]/.test(number)) throw new UserError("An amount can't be negative.");
   if (!/\d/.test(number)) throw new UserError(invalidMessage);
 

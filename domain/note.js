@@ -1,5 +1,6 @@
 /** Turns a typed, pasted or dictated note into gifts, one per line, in linear time. */
 import { MAX_GIFTS_PER_NOTE, MAX_LENGTHS } from '@/constants/limits';
+import { memoize } from './collections';
 import { findWebAddress, getHostName } from './links';
 import { createPriceExtractor } from './notePrice';
 import { cleanLine, LINE_BREAK_PATTERN, truncateText } from './text';
@@ -9,8 +10,12 @@ const LIST_MARKER_PATTERN =
   /(?:[*•◦▪▫‣⁃∙·●○■□◆◇►▸➤→☐☑☒✓✔✅⬜◻◽\uF0A7\uF0B7‐‑‒–—―−-]\uFE0F?|[+>](?= )|\[[ xX✓]?\]|\(?\d+[.)](?!\d)) ?/uy;
 const BOLD_PATTERN = /(?<![\p{L}\p{N}*])(\*\*?)([^* ][^*]*)(?<! )\1(?![\p{L}\p{N}*])/gu;
 const MARKDOWN_LABEL_PATTERN = /^\[([^[\]]+)\]$/;
+// "Total", "Grand total for Mom" or "Total: 1,200", once a recognized price has been removed.
 const TOTAL_PATTERN =
-  /^(?:(?:grand |sub[ -]?)?total|sum)(?: (?:spent|cost|price|budget|so far))?$/i;
+  /^(?:(?:grand |sub[ -]?)?total|sum)(?: (?:spent|cost|price|budget|so far|for .+))?(?:[ :=-]+[\d.,]+)?$/i;
+
+// The extractor's patterns are slow to compile, and the note is parsed on every keystroke.
+const getPriceExtractor = memoize(createPriceExtractor);
 
 function removeMarkup(rawLine) {
   // A narrow space between digits is always a thousands separator.
@@ -32,7 +37,7 @@ function extractLink(line) {
   return { text: cleanLine(`${before} ${after}`), link: address.link };
 }
 
-function fitTitle(title) {
+function truncateTitle(title) {
   return truncateText(title, MAX_LENGTHS.giftTitle).trim().normalize();
 }
 
@@ -43,15 +48,18 @@ function parseLine(line, extractPrice) {
   const { title, priceCents, suggestion } = isHeading
     ? { title: text.slice(0, -1), priceCents: null, suggestion: null }
     : extractPrice(text);
-  const fittedTitle = fitTitle(title || (link ? getHostName(link) : text));
-  if (fittedTitle === '') return null;
+  const shortTitle = truncateTitle(title || (link ? getHostName(link) : text));
+  if (shortTitle === '') return null;
 
-  const isTotal = TOTAL_PATTERN.test(suggestion?.title ?? title);
+  const isTotal = TOTAL_PATTERN.test(title);
   return {
     kind: isHeading ? 'heading' : isTotal ? 'total' : 'gift',
-    title: fittedTitle,
+    title: shortTitle,
     priceCents,
-    suggestion: suggestion && { ...suggestion, title: fitTitle(suggestion.title) || fittedTitle },
+    suggestion: suggestion && {
+      ...suggestion,
+      title: truncateTitle(suggestion.title) || shortTitle,
+    },
     link,
   };
 }
@@ -63,8 +71,8 @@ function parseLine(line, extractPrice) {
  *   and `key` is unchanged by edits to other lines. `overflowLines` are the unparsed lines past the
  *   gift limit.
  */
-export function parseNoteEntries(text, { currencySymbol, decimalSeparator } = {}) {
-  const extractPrice = createPriceExtractor({ currencySymbol, decimalSeparator });
+export function parseNoteEntries(text, moneyFormat = {}) {
+  const extractPrice = getPriceExtractor(moneyFormat);
   const occurrenceCounts = new Map();
   const entries = [];
   const overflowLines = [];

@@ -27,7 +27,8 @@ test.each([
   ['Sticker $.99', 'Sticker', 99],
   ['Roundabout $25', 'Roundabout', 2500],
   ['PlayStation 5 499.99', 'PlayStation 5', 49999],
-  ['Sofa $1 299', 'Sofa', 129900],
+  ['Sofa $1 299.99', 'Sofa', 129999],
+  ['iPhone 15-$799', 'iPhone 15', 79900],
   ['Sofa 1\u202F299,99 €', 'Sofa', 129999],
   ['Lego set 4x4 €30', 'Lego set 4x4', 3000],
   ['(3) **Big** kite $9', 'Big kite', 900],
@@ -41,6 +42,7 @@ test.each([
   'Perfume $20-$30',
   'Perfume 20-30 dollars',
   'Gum 99¢',
+  'Puzzle $15 500',
   'Firmware v2.50',
   'Party on 24.12.26',
   'Candle (large, $14)',
@@ -50,6 +52,17 @@ test.each([
 ])('leaves "%s" as typed, with no price', (text) => {
   expect(parseLine(text)).toMatchObject({ title: text, priceCents: null, isIncluded: true });
 });
+
+test('does not suggest the cents of a dictated amount as the price', () => {
+  expect(parseLine('Mug 12 dollars 50').suggestedPriceCents).toBeNull();
+});
+
+test.each(['Total: 1,200', 'TOTAL 85', 'Total for Mom: $80', 'Subtotal = $5'])(
+  '"%s" starts unchecked',
+  (text) => {
+    expect(parseLine(text).isIncluded).toBe(false);
+  },
+);
 
 test('only suggests an amount whose space may group thousands', () => {
   const gift = parseLine('Switch 2 469,99 €', { currencySymbol: '€', decimalSeparator: ',' });

@@ -6,15 +6,15 @@ import { buildSymbolPattern, parseAmount } from './money';
 const TAIL_LENGTH = 80;
 
 const NUMBER = "\\d(?:[\\d.,'’]{0,18}\\d)?";
-// After a symbol, spaces between thousands and a missing integer part are unambiguous.
-const NUMBER_AFTER_SYMBOL = `\\d{1,3}(?: \\d{3})+(?:[.,]\\d\\d?)?|${NUMBER}|\\.\\d\\d`;
+const SPACED_INTEGER = '\\d{1,3}(?: \\d{3})+';
 const NUMBER_START = '(?<=^|[ (~=@:–—-]|\\D,)';
 const CURRENCY_WORD = ' ?(?:dollars?|bucks?|euros?)';
 const SEPARATORS = '(?:[ :,~=@–—-]|(?<= |\\(|^)(?:for|about)(?= |~|$))*';
 
 const TRAILING_SEPARATORS_PATTERN = new RegExp(`${SEPARATORS}$`, 'iu');
-const OPENING_PARENTHESIS_PATTERN = /\($/;
-const TRAILING_WHOLE_NUMBER_PATTERN = /(?<=^| )\d{1,3}$/;
+
+// Not the cents of a dictated "12 dollars 50".
+const TRAILING_WHOLE_NUMBER_PATTERN = new RegExp(`(?<=^| )(?<!${CURRENCY_WORD} )\\d{1,3}$`, 'gi');
 
 function matchTail(text, pattern) {
   pattern.lastIndex = Math.max(text.length - TAIL_LENGTH, 0);
@@ -32,11 +32,14 @@ function removeTrailingSeparators(text) {
  */
 export function createPriceExtractor({ currencySymbol, decimalSeparator }) {
   const symbol = buildSymbolPattern(currencySymbol);
-  const symbolAmount = `${symbol} ?(${NUMBER_AFTER_SYMBOL})|${NUMBER_START}(${NUMBER}) ?${symbol}`;
+  // Without decimals, "$15 500" is one number only where spaces are the usual thousands separator.
+  const spacedNumber = `${SPACED_INTEGER}(?:[.,]\\d\\d?)${decimalSeparator === ',' ? '?' : ''}`;
+  const numberAfterSymbol = `${spacedNumber}|${NUMBER}|\\.\\d\\d`;
+  const symbolAmount = `${symbol} ?(${numberAfterSymbol})|${NUMBER_START}(${NUMBER}) ?${symbol}`;
   const symbolAmountPattern = new RegExp(`(?:${symbolAmount})(?![\\p{L}\\d])`, 'giu');
-  const rangeStartPattern = new RegExp(`(?:(?:${symbolAmount}) ?(?:[–-]|to) ?|\\d[–-])$`, 'giu');
+  const rangeStartPattern = new RegExp(`(?:${symbolAmount}) ?(?:[–-]|to) ?$`, 'giu');
   const trailingAmountPattern = new RegExp(
-    `(?:${symbol} ?(?<prefixedNumber>${NUMBER_AFTER_SYMBOL})(?:${CURRENCY_WORD})?` +
+    `(?:${symbol} ?(?<prefixedNumber>${numberAfterSymbol})(?:${CURRENCY_WORD})?` +
       `|${NUMBER_START}(?<number>${NUMBER})(?<unit> ?${symbol}|${CURRENCY_WORD})?)` +
       `(?<closer> ?\\??\\))?(?: ?[.?])?$`,
     'giu',
@@ -59,11 +62,13 @@ export function createPriceExtractor({ currencySymbol, decimalSeparator }) {
 
     const before = line.slice(0, match.index);
     const priceCents = parseCents(prefixedNumber ?? number);
-    if (priceCents === null || matchTail(before, rangeStartPattern)) return null;
+    const isRangeEnd =
+      matchTail(before, rangeStartPattern) || (number && /\d[–-]/.test(before.slice(-2)));
+    if (priceCents === null || isRangeEnd) return null;
 
     let title = removeTrailingSeparators(before);
     if (closer) {
-      if (!OPENING_PARENTHESIS_PATTERN.test(title)) return null;
+      if (!title.endsWith('(')) return null;
       title = removeTrailingSeparators(title.slice(0, -1));
     }
     // Where spaces group thousands, "Switch 2 469,99 €" has two readings.
@@ -80,7 +85,7 @@ export function createPriceExtractor({ currencySymbol, decimalSeparator }) {
       const priceCents = parseCents(amounts[0][1] ?? amounts[0][2]);
       return priceCents === null ? null : { title: line, priceCents };
     }
-    const number = TRAILING_WHOLE_NUMBER_PATTERN.exec(line.slice(-5))?.[0];
+    const number = matchTail(line, TRAILING_WHOLE_NUMBER_PATTERN)?.[0];
     if (!number) return null;
     const title = removeTrailingSeparators(line.slice(0, -number.length));
     return { title: title || line, priceCents: parseCents(number) };

@@ -1,11 +1,11 @@
 /** Search that ignores case and accents. Every word of the query must match. */
-import { memoizeByIdentity } from './collections';
+import { memoize } from './collections';
 import { toSearchKey } from './text';
 
-const getSearchKey = memoizeByIdentity((record) =>
+const getSearchKey = memoize((record) =>
   toSearchKey(`${record.name ?? record.title} ${record.notes ?? ''}`),
 );
-const getNameSearchKey = memoizeByIdentity((record) => toSearchKey(record.name));
+const getNameSearchKey = memoize((record) => toSearchKey(record.name));
 
 function splitQuery(query) {
   return toSearchKey(query).split(' ').filter(Boolean);

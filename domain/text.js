@@ -93,6 +93,11 @@ export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the truthy `parts` into an accessibility label. */
+export function joinLabel(...parts) {
+  return parts.filter(Boolean).join(', ');
+}
+
 export function escapeRegExp(text) {
   return text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 }

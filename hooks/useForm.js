@@ -16,7 +16,7 @@ export function useForm({ initialValues, parsers, save }) {
   const [values, setValues] = useState({ ...initialValues, ...draftValues });
   const [errors, setErrors] = useState({});
   const runExclusively = useExclusiveAction();
-  const leave = useLeaveGuard(
+  const leaveScreen = useLeaveGuard(
     Object.keys(values).some((name) => values[name] !== savedValues[name]),
   );
 
@@ -36,7 +36,7 @@ export function useForm({ initialValues, parsers, save }) {
     values,
     errors,
     setValue,
-    leave,
+    leaveScreen,
 
     /** Returns the props that connect a TextField to the value `name`. */
     bindField: (name) => ({

@@ -2,6 +2,7 @@ import { useDevice } from '@/context/DeviceContext';
 import { useGiftData } from '@/context/GiftDataContext';
 import { createGifts, updateGift } from '@/database/gifts';
 import { parseGiftTitle, parseLink, parseNotes } from '@/domain/fields';
+import { describeGifts } from '@/domain/gifts';
 import { getDefaultStoreId } from '@/domain/stores';
 import { useAmountField } from './useAmountField';
 import { useForm } from './useForm';
@@ -17,8 +18,15 @@ export function useGiftForm({ gift, recipientId }) {
   async function save({ price, isStoreChosen, ...otherFields }) {
     const fields = { ...otherFields, priceCents: price };
     if (!gift) return write(createGifts, { gifts: [{ ...fields, recipientId }], isStoreChosen });
-    const outcome = await write(updateGift, { giftId: gift.id, fields, isStoreChosen });
-    if (outcome.isSaved && fields.status !== gift.status) haptics.signalSuccess();
+    const isStatusChanged = fields.status !== gift.status;
+    const isUndoable = isStatusChanged || fields.storeId !== gift.storeId;
+    const undoMessage = isUndoable ? `${describeGifts([fields])} updated` : undefined;
+    const outcome = await write(
+      updateGift,
+      { giftId: gift.id, fields, isStoreChosen },
+      { undoMessage },
+    );
+    if (outcome.isSaved && isStatusChanged) haptics.signalSuccess();
     return outcome;
   }
 

@@ -24,16 +24,16 @@ export function useGiftSelection() {
     },
     [repository],
   );
-  const end = () => setSelection(null);
+  const endSelection = () => setSelection(null);
 
   const isFocused = useIsFocused();
-  useBackHandler(end, isActive && isFocused);
+  useBackHandler(endSelection, isActive && isFocused);
 
   return {
     isActive,
     selectedIds: isActive ? selection.ids : NO_IDS,
     toggleGifts,
-    start: () => toggleGifts([]),
-    end,
+    startSelection: () => toggleGifts([]),
+    endSelection,
   };
 }

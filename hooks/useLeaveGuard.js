@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useDialogs } from '@/context/DialogContext';
 
 /**
- * Asks before the screen is left with unsaved changes. Returns `leave(navigate?)`, which leaves
+ * Asks before the screen is left with unsaved changes. Returns `leaveScreen(navigate?)`, which leaves
  * without asking, by default to the previous screen.
  */
 export function useLeaveGuard(hasUnsavedChanges) {
@@ -24,7 +24,7 @@ export function useLeaveGuard(hasUnsavedChanges) {
     if (shouldLeave) navigation.dispatch(data.action);
   });
 
-  return function leave(navigate = navigation.goBack) {
+  return function leaveScreen(navigate = navigation.goBack) {
     isLeavingRef.current = true;
     navigate();
   };

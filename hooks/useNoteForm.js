@@ -4,7 +4,7 @@ import { createGifts } from '@/database/gifts';
 import { describeGifts } from '@/domain/gifts';
 import { parseNoteEntries, toPreviewGift } from '@/domain/note';
 import { getDefaultStoreId } from '@/domain/stores';
-import { useCheckedIds } from './useCheckedIds';
+import { useToggleSet } from './useToggleSet';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useWrite } from './useWrite';
@@ -17,9 +17,9 @@ export function useNoteForm(recipientId) {
   const runExclusively = useExclusiveAction();
   const [text, setText] = useState('');
   const [chosenStoreId, chooseStore] = useState();
-  const [toggledKeys, toggleRows] = useCheckedIds();
-  const [acceptedKeys, acceptPrices] = useCheckedIds();
-  const leave = useLeaveGuard(text.trim() !== '');
+  const [toggledKeys, toggleRows] = useToggleSet();
+  const [acceptedKeys, toggleSuggestions] = useToggleSet();
+  const leaveScreen = useLeaveGuard(text.trim() !== '');
   const isStoreChosen = chosenStoreId !== undefined;
   const storeId = isStoreChosen ? chosenStoreId : defaultStoreId;
 
@@ -33,6 +33,7 @@ export function useNoteForm(recipientId) {
     return entries.map((entry) => ({
       key: entry.key,
       kind: entry.kind,
+      isSuggestionAccepted: acceptedKeys.has(entry.key),
       ...toPreviewGift(entry, {
         isToggled: toggledKeys.has(entry.key),
         isSuggestionAccepted: acceptedKeys.has(entry.key),
@@ -51,12 +52,12 @@ export function useNoteForm(recipientId) {
     const { isSaved } = await write(createGifts, { gifts, isStoreChosen }, { undoMessage });
     if (!isSaved) return;
     if (overflowLines.length === 0) {
-      leave();
+      leaveScreen();
       return;
     }
     setText(overflowLines.join('\n'));
     toggleRows([...toggledKeys]);
-    acceptPrices([...acceptedKeys]);
+    toggleSuggestions([...acceptedKeys]);
   }
 
   const rows = buildRows(preview.entries);
@@ -67,7 +68,7 @@ export function useNoteForm(recipientId) {
     chooseStore,
     rows,
     toggleRows,
-    acceptPrices,
+    toggleSuggestions,
     includedCount: rows.filter((row) => row.isIncluded).length,
     overflowLineCount: preview.overflowLines.length,
     submit: () => runExclusively(addGifts),

@@ -5,7 +5,7 @@ import { deleteRecipient } from '@/database/recipients';
 import { formatCount } from '@/domain/text';
 import { useWrite } from './useWrite';
 
-function describeLoss({ tables, summariesById }, recipientId) {
+function describeDeletedGifts({ tables, summariesById }, recipientId) {
   const giftCount = tables.gifts.filter((gift) => gift.recipientId === recipientId).length;
   if (giftCount === 0) return "This can't be undone.";
   const pastCount = giftCount - summariesById.get(recipientId).gifts.length;
@@ -23,7 +23,7 @@ export function useRecipientDeletion() {
     async (recipient) => {
       const isConfirmed = await confirm({
         title: `Delete ${recipient.name}?`,
-        message: describeLoss(repository.getSnapshot(), recipient.id),
+        message: describeDeletedGifts(repository.getSnapshot(), recipient.id),
         confirmLabel: 'Delete',
         isDestructive: true,
       });

@@ -15,7 +15,7 @@ import {
 import { UserError } from '@/domain/errors';
 import { writeBackup } from './backup';
 import { DOCUMENT_ENTRY_NAME } from './backupLayout';
-import { launch } from './launch';
+import { launchApp } from './launch';
 import { enableLock } from './lockSettings';
 import { verifyPin } from './pin';
 import { inspectBackup, restoreBackup } from './restore';
@@ -202,7 +202,7 @@ describe('an interrupted restore', () => {
   async function prepareTarget() {
     const target = await createOwner('Ben');
     const expectedData = await readEverything(target);
-    return { ...target, repository: await launch(target.device), expectedData };
+    return { ...target, repository: await launchApp(target.device), expectedData };
   }
 
   test('leaves the previous data whole after a failure at any step', async () => {
@@ -223,7 +223,7 @@ describe('an interrupted restore', () => {
       restoreBytes(target, bytes);
     });
     target.state.sqlite.beforeCall = () => {};
-    await launch(target.device);
+    await launchApp(target.device);
     expect(await readEverything(target)).toEqual(target.expectedData);
   });
 });

@@ -22,6 +22,11 @@ export async function loadContacts(device) {
   return { access, contacts: sortBy(contacts, (contact) => toSearchKey(contact.name)) };
 }
 
+/** Includes the name, because Android reuses contact ids on another phone. */
+export function toContactRef({ id, name }) {
+  return `${id}:${name}`;
+}
+
 /** Creates a recipient with the name and photo of each of `contacts`. */
 export function importContacts(
   { repository, device },
@@ -33,15 +38,21 @@ export function importContacts(
         const image = await device.contacts.getImage(contactId);
         return image && (await savePhoto(device, image, reserveName()));
       } catch {
-        // The person matters more than the photo, which can be added later.
+        // A photo that cannot be read or stored does not fail the import.
         return null;
       }
     }
 
     const recipients = [];
-    async function prepareRecipient({ id, name }) {
-      const photoName = await importPhoto(id);
-      recipients.push({ name, contactRef: id, groupId, budgetCents, photoName });
+    async function prepareRecipient(contact) {
+      const photoName = await importPhoto(contact.id);
+      recipients.push({
+        name: contact.name,
+        contactRef: toContactRef(contact),
+        groupId,
+        budgetCents,
+        photoName,
+      });
     }
     await processInSequence(contacts, prepareRecipient, onProgress);
     await repository.write(createRecipients, { recipients });

@@ -2,7 +2,7 @@
 import { openRepository } from '@/database/repository';
 import { deletePin } from './pin';
 
-function deleteLeftoverFiles({ repository, device }) {
+function deleteUnreferencedFiles({ repository, device }) {
   const draftPhotoName = repository.getUiState('draft')?.values.photoName;
   repository.deleteUnusedPhotos(
     device.photos.listNames().filter((name) => name !== draftPhotoName),
@@ -11,16 +11,18 @@ function deleteLeftoverFiles({ repository, device }) {
 }
 
 async function deleteStalePin({ repository, device }) {
-  // The iOS keychain survives an uninstall, so a new database can meet an old PIN.
+  // The iOS keychain survives an uninstall, so it can hold the hash of an earlier install.
   if (!repository.getSnapshot().settings.lockEnabled) await deletePin(device);
 }
 
 /** Opens the repository and starts the cleanup of what earlier runs left behind. */
-export async function launch(device) {
+export async function launchApp(device) {
   const repository = await openRepository(device);
-  // The cleanup must not keep the user from their lists. The next launch repeats it.
+  // Not awaited, and a failure is ignored: the next launch repeats the cleanup.
   Promise.allSettled(
-    [deleteLeftoverFiles, deleteStalePin].map(async (cleanUp) => cleanUp({ repository, device })),
+    [deleteUnreferencedFiles, deleteStalePin].map(async (cleanUp) =>
+      cleanUp({ repository, device }),
+    ),
   );
   return repository;
 }

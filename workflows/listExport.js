@@ -35,6 +35,6 @@ async function encodePhotos(device, list, onProgress) {
 export async function exportList(device, { list, listName, onProgress }) {
   const text = serializeListFile(list, await encodePhotos(device, list, onProgress));
   const file = device.files.createShareFile(buildListFileName(listName));
-  file.append(text);
+  file.append(new TextEncoder().encode(text));
   return file.uri;
 }

@@ -7,7 +7,7 @@ import {
   readStoredTables,
 } from '@/dev/testing/services';
 import { getRemainingWaitMs } from '@/domain/lockPolicy';
-import { launch } from './launch';
+import { launchApp } from './launch';
 import { deleteAllData, enableLock } from './lockSettings';
 import { readAttempts, readPinLength, savePin, verifyPin } from './pin';
 
@@ -75,7 +75,7 @@ test('a wait still runs out after the clock is set back', async () => {
 test('a new database deletes a stale hash', async () => {
   const { device } = await createTestDevice();
   await savePin(device, TEST_PIN);
-  await launch(device);
+  await launchApp(device);
   await new Promise(setImmediate);
   expect(await readPinLength(device)).toBeNull();
 });

@@ -19,6 +19,6 @@ export async function deleteAllData({ repository, device }) {
   await repository.write(resetDataset, { currencySymbol: device.locale.currencySymbol });
   await device.photos.deleteAll();
   device.files.clearTemporaryFiles();
-  await repository.purge();
+  await repository.purgeFile();
   await disableLock({ repository, device });
 }

@@ -29,7 +29,7 @@ export default function RestoreScreen({ navigation, route }) {
 
   useEffect(() => () => device.files.deleteCachedFile(uri), [device, uri]);
 
-  async function restore() {
+  async function confirmRestore() {
     const isConfirmed = await confirm({
       title: 'Replace everything?',
       message: `This phone has ${formatListSize(tables)}. They are replaced by the backup, and that can't be undone.`,
@@ -62,7 +62,7 @@ export default function RestoreScreen({ navigation, route }) {
           <Notice>
             Restoring replaces every list and photo on this phone. Your lock stays as it is.
           </Notice>
-          <Button label="Restore" onPress={() => runTask('Nothing was restored', restore)} />
+          <Button label="Restore" onPress={() => runTask('Nothing was restored', confirmRestore)} />
           <Button label="Cancel" variant="secondary" onPress={() => navigation.goBack()} />
         </StateMessage>
       )}

@@ -21,6 +21,7 @@ import { radii, sizes, spacing, typography } from '@/constants/tokens';
 import { useLock } from '@/context/LockContext';
 import { usePalette } from '@/context/PaletteContext';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
+import { useBackHandler } from '@/hooks/useBackHandler';
 
 async function checkVoiceOver() {
   return Platform.OS === 'ios' && AccessibilityInfo.isScreenReaderEnabled();
@@ -102,6 +103,8 @@ function ActionSheet({ title, options, isNative, onClose }) {
 }
 
 export default function ActionMenu(props) {
+  // The library's own Back handler takes precedence, but is inactive while the sheet animates.
+  useBackHandler();
   const { value: isVoiceOverOn, error } = useAsyncResult(checkVoiceOver);
   if (isVoiceOverOn === undefined && !error) return null;
   return <ActionSheet {...props} isNative={Boolean(isVoiceOverOn)} />;

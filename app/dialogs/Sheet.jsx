@@ -1,4 +1,4 @@
-/** A bottom sheet, within reach of a thumb. Back and a tap outside call `onDismiss`, if given. */
+/** A bottom sheet. Back and a tap outside call `onDismiss`, if given. */
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -10,7 +10,7 @@ import { copyGift } from '@/database/gifts';
 import { listIds } from '@/domain/collections';
 import { describeGifts, filterByTitle } from '@/domain/gifts';
 import { formatCount } from '@/domain/text';
-import { useCheckedIds } from '@/hooks/useCheckedIds';
+import { useToggleSet } from '@/hooks/useToggleSet';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useWrite } from '@/hooks/useWrite';
 import RecipientChooser from './RecipientChooser';
@@ -20,7 +20,7 @@ export default function CopyGiftScreen({ navigation, route }) {
   const { showMenu } = useDialogs();
   const write = useWrite();
   const runExclusively = useExclusiveAction();
-  const [checkedIds, toggleIds] = useCheckedIds();
+  const [checkedIds, toggleIds] = useToggleSet();
   const gift = gifts.find(({ id }) => id === route.params.giftId);
   const hasGift = (recipientId) =>
     filterByTitle(summariesById.get(recipientId).gifts, gift.title).length > 0;

@@ -34,7 +34,7 @@ export default function GiftEditScreen({ navigation, route }) {
   }
 
   async function handleDelete() {
-    if (await actions.removeGifts([gift])) form.leave();
+    if (await actions.removeGifts([gift])) form.leaveScreen();
   }
 
   // Copying and moving save the form first, so that they act on what the user sees.
@@ -53,7 +53,11 @@ export default function GiftEditScreen({ navigation, route }) {
   ];
 
   return (
-    <FormScreen title={gift ? 'Edit gift' : 'New gift'} form={form} onSaved={() => form.leave()}>
+    <FormScreen
+      title={gift ? 'Edit gift' : 'New gift'}
+      form={form}
+      onSaved={() => form.leaveScreen()}
+    >
       <NameAndPhotoFields
         form={form}
         name="title"

@@ -74,7 +74,7 @@ export default function NoteScreen({ route }) {
             {...row}
             entryKey={key}
             onToggle={form.toggleRows}
-            onAcceptPrice={form.acceptPrices}
+            onToggleSuggestion={form.toggleSuggestions}
           />
         )}
         ListHeaderComponent={listHeader}

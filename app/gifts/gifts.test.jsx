@@ -49,6 +49,12 @@ describe('the status sheet', () => {
     expect(queryControl('Undo')).toBeNull();
   });
 
+  test('opening a gift ends the undo, which would change it under its form', async () => {
+    await openAna();
+    await tap('Status of Mug: To do', 'Received', /^Mug,/);
+    expect(queryControl('Undo')).toBeNull();
+  });
+
   test('the snackbar goes away by itself', async () => {
     await openAna();
     await tap('Status of Mug: To do', 'Received');
@@ -81,6 +87,12 @@ describe('the gift form', () => {
       'Big mug, $1,250.00 · Target',
       'Status of Big mug: Shipping',
     ]);
+  });
+
+  test('a saved status change can be undone', async () => {
+    await openAna();
+    await tap(/^Mug,/, 'Shipping', 'Save', 'Undo');
+    expect(getControl('Status of Mug: To do')).toBeVisible();
   });
 
   test('Open link hands an https address to the browser', async () => {

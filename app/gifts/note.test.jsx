@@ -40,6 +40,12 @@ test('accepting a suggested price moves it out of the title', async () => {
   expect(listGifts()).toEqual(['Puzzle, $20.00 · No store']);
 });
 
+test('an accepted price can be taken back', async () => {
+  await typeNote('PlayStation 5');
+  await tap('Use $5.00 as price', 'Remove the price of PlayStation', 'Add 1 gift');
+  expect(listGifts()).toEqual(['PlayStation 5, No store']);
+});
+
 test('the gifts get the store chosen in the preview', async () => {
   await typeNote('Mug');
   await pick('Store', 'Target');

@@ -1,5 +1,5 @@
 /** The frame of the lock and PIN screens: lights, the gift box and a title. */
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import GiftBox from '@/components/illustrations/GiftBox';
 import StringLights from '@/components/illustrations/StringLights';
@@ -18,6 +18,7 @@ export default function LockLayout({ title, children }) {
   const { isShort } = useCompactLayout();
   return (
     <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
       behavior="padding"
       style={[styles.screen, { backgroundColor: palette.lock, paddingTop: insets.top }]}
     >

@@ -1,5 +1,5 @@
 /** The lock screen: the PIN, biometrics, the reset, and recovery when the stored hash is absent. */
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import ResetForm from '@/components/ResetForm';
@@ -20,11 +20,13 @@ export default function LockScreen() {
   const palette = usePalette();
   const { biometricEnabled } = useGiftData().settings;
   const { lockReason, unlock } = useLock();
-  const [isResetting, setIsResetting] = useState(false);
+  const [isPinForgotten, setIsPinForgotten] = useState(false);
+  const [hasPrompted, setHasPrompted] = useState(false);
   const offersBiometrics = useBiometricEnrollment() && biometricEnabled;
-  useBackHandler(() => setIsResetting(false));
+  useBackHandler(() => setIsPinForgotten(false));
 
   async function unlockWithBiometrics() {
+    setHasPrompted(true);
     try {
       if (!(await device.biometrics.authenticate())) return;
       await clearAttempts(device);
@@ -34,13 +36,7 @@ export default function LockScreen() {
     }
   }
 
-  // Once per lock. After "Lock now", a face match would undo the lock at once.
-  const promptOnce = useEffectEvent(() => lockReason !== 'manual' && unlockWithBiometrics());
-  useEffect(() => {
-    if (offersBiometrics) promptOnce();
-  }, [offersBiometrics]);
-
-  if (isResetting) {
+  if (isPinForgotten) {
     return (
       <LockLayout title="Forgot your PIN?">
         <Card style={{ backgroundColor: palette.sheet }}>
@@ -48,7 +44,7 @@ export default function LockScreen() {
           <Button
             label="Back to the PIN"
             variant="secondary"
-            onPress={() => setIsResetting(false)}
+            onPress={() => setIsPinForgotten(false)}
           />
         </Card>
       </LockLayout>
@@ -60,9 +56,11 @@ export default function LockScreen() {
       instruction="Enter your PIN"
       onCorrect={unlock}
       onBiometrics={offersBiometrics ? unlockWithBiometrics : undefined}
+      // After "Lock now", a face match would undo the lock at once.
+      promptsBiometrics={lockReason !== 'manual' && !hasPrompted}
       missingPinView={<PinRecovery onDone={unlock} />}
       footer={
-        <TextButton label="Forgot your PIN?" color="text" onPress={() => setIsResetting(true)} />
+        <TextButton label="Forgot your PIN?" color="text" onPress={() => setIsPinForgotten(true)} />
       }
     />
   );

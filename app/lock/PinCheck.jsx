@@ -1,5 +1,5 @@
 /** Asks for the current PIN, under the failure count and its wait. */
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import Button from '@/components/Button';
 import Text from '@/components/Text';
 import { useDevice } from '@/context/DeviceContext';
@@ -14,6 +14,7 @@ export default function PinCheck({
   instruction,
   onCorrect,
   onBiometrics,
+  promptsBiometrics,
   missingPinView,
   footer,
 }) {
@@ -21,6 +22,13 @@ export default function PinCheck({
   const { pinLength, waitMs, error, retry, checkPin } = usePinCheck();
   const [pin, setPin] = useState('');
   const [isWrong, setIsWrong] = useState(false);
+
+  // Not without a stored hash: the user must then set a new PIN first.
+  const shouldPrompt = Boolean(promptsBiometrics && onBiometrics && pinLength);
+  const promptBiometrics = useEffectEvent(() => onBiometrics());
+  useEffect(() => {
+    if (shouldPrompt) promptBiometrics();
+  }, [shouldPrompt]);
 
   async function handleChange(nextPin) {
     // A full PIN is being checked.

@@ -34,7 +34,7 @@ export default function PinSettingScreen({ navigation, route }) {
   const [isVerified, setIsVerified] = useState(!checkTitle);
   const footer = <TextButton label="Cancel" color="text" onPress={() => navigation.goBack()} />;
 
-  async function finish(newPin) {
+  async function applySetting(newPin) {
     await apply(services, newPin);
     navigation.goBack();
     showSnackbar({ message: doneMessage });
@@ -45,13 +45,13 @@ export default function PinSettingScreen({ navigation, route }) {
       setIsVerified(true);
       return;
     }
-    finish().catch((error) => {
+    applySetting().catch((error) => {
       navigation.goBack();
       showError("That wasn't saved", error);
     });
   }
 
-  if (isVerified) return <PinSetup onSubmit={finish} footer={footer} />;
+  if (isVerified) return <PinSetup onSubmit={applySetting} footer={footer} />;
   return (
     <PinCheck
       title={checkTitle}

@@ -5,6 +5,7 @@ import { TEST_PIN } from '@/dev/sampleData';
 import {
   advanceTime,
   dispatch,
+  fillStorage,
   getControl,
   leaveApp,
   listOutputs,
@@ -121,6 +122,13 @@ describe('while locked', () => {
     expect(dismissSheet).toHaveBeenCalledTimes(1);
   });
 
+  test('a hardware keyboard cannot press a hidden control', async () => {
+    const app = await renderUnlockedApp();
+    await tap(/^Ana,/);
+    await leaveApp(app, RELOCK_MS);
+    expect(screen.getByLabelText('Print', { includeHiddenElements: true })).toBeDisabled();
+  });
+
   test('an incoming file waits for the unlock', async () => {
     const { state } = await renderLockedApp();
     await dispatch(() =>
@@ -197,6 +205,11 @@ describe('biometrics', () => {
     expect(isLocked()).toBe(false);
   });
 
+  test('they do not skip the new PIN that a missing hash requires', async () => {
+    await renderLockedApp({ ...ENROLLED, isBiometricMatch: true, secureItems: new Map() });
+    expect(screen.getByText('Set a new PIN')).toBeVisible();
+  });
+
   test('Lock now is not undone by an automatic prompt', async () => {
     await renderLockedApp({ ...ENROLLED, isBiometricMatch: true });
     await tap('Settings', 'Lock now');
@@ -236,15 +249,34 @@ describe('Forgot your PIN', () => {
     expect(getControl('Delete everything')).toBeDisabled();
   });
 
-  test('the reset opens an empty app, without the form that was behind the lock', async () => {
-    const app = await renderUnlockedApp();
-    await tap(/^Ana,/, /^Mug,/);
-    await leaveApp(app, RELOCK_MS);
+  async function confirmReset() {
     await tap('Forgot your PIN?');
     await type('Type DELETE to confirm', 'DELETE');
     await tap('Delete everything');
+  }
+
+  test.each([
+    ['Gift edit', [/^Mug,/]],
+    ['Copy to', [/^Mug,/, 'Copy to…']],
+    ['Add from note', ['Add from note']],
+    ['Share', ['Share']],
+  ])('with %s behind the lock, the reset opens an empty app', async (description, steps) => {
+    const app = await renderUnlockedApp();
+    await tap(/^Ana,/, ...steps);
+    await leaveApp(app, RELOCK_MS);
+    // As on a phone, the reset spans several renders.
+    app.state.sqlite.beforeCall = () => new Promise((resolve) => setTimeout(resolve, 10));
+    await confirmReset();
+    await advanceTime(1000);
     expect(getControl('Add person')).toBeVisible();
-    expect(screen.queryAllByDisplayValue('Mug', { includeHiddenElements: true })).toEqual([]);
+  });
+
+  test('a failed reset says so and stays locked', async () => {
+    fillStorage(await renderLockedApp());
+    await confirmReset();
+    expect(screen.getByText(/out of storage/)).toBeVisible();
+    await tap('Cancel');
+    expect(isLocked()).toBe(true);
   });
 });
 

@@ -6,7 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import RestoreScreen from '@/app/backup/RestoreScreen';
 import CopyGiftScreen from '@/app/gifts/CopyGiftScreen';
 import GiftEditScreen from '@/app/gifts/GiftEditScreen';
@@ -29,8 +29,9 @@ import ManageStoresScreen from '@/app/stores/ManageStoresScreen';
 import ShoppingListScreen from '@/app/stores/ShoppingListScreen';
 import { ScreenDataProvider, useRepository } from '@/context/GiftDataContext';
 import { usePalette } from '@/context/PaletteContext';
-import { usePendingImport } from '@/context/PendingImportContext';
 
+import { useShowSnackbar } from '@/context/SnackbarContext';
+import ImportOpener from './ImportOpener';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -72,19 +73,28 @@ export default function RootNavigator() {
   const palette = usePalette();
   const navigationRef = useNavigationContainerRef();
   const [initialState] = useState(() => buildDraftState(repository.getUiState('draft')));
-  const pendingImportId = usePendingImport().pendingImport?.id;
+
+  const showSnackbar = useShowSnackbar();
+  const routeCountRef = useRef(initialState?.routes.length ?? 1);
 
   const theme = useMemo(() => {
     const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
   }, [palette]);
 
-  useEffect(() => {
-    if (pendingImportId) navigationRef.navigate('ImportList');
-  }, [navigationRef, pendingImportId]);
+  // A newly pushed screen may depend on the rows that Undo would change.
+  function hideSnackbarOnPush({ routes }) {
+    if (routes.length > routeCountRef.current) showSnackbar(null);
+    routeCountRef.current = routes.length;
+  }
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} initialState={initialState}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={initialState}
+      onStateChange={hideSnackbarOnPush}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenDataProvider>{children}</ScreenDataProvider>}
@@ -93,6 +103,7 @@ export default function RootNavigator() {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <ImportOpener navigationRef={navigationRef} />
     </NavigationContainer>
   );
 }

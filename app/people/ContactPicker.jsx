@@ -1,5 +1,4 @@
 /** The searchable list of contacts, with one group and one budget for all that are checked. */
-import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/Button';
@@ -18,13 +17,13 @@ import { createNameChecker } from '@/domain/people';
 import { filterByName } from '@/domain/search';
 import { formatCount } from '@/domain/text';
 import { useAmountField } from '@/hooks/useAmountField';
-import { useCheckedIds } from '@/hooks/useCheckedIds';
+import { useToggleSet } from '@/hooks/useToggleSet';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTask } from '@/hooks/useTask';
-import { importContacts } from '@/workflows/contactImport';
+import { importContacts, toContactRef } from '@/workflows/contactImport';
 import GroupAndBudgetFields from './GroupAndBudgetFields';
 
 export default function ContactPicker({ title, contacts, notice }) {
-  const navigation = useNavigation();
   const services = useServices();
   const { recipients } = useGiftData();
   const { runWithProgress } = useDialogs();
@@ -33,13 +32,15 @@ export default function ContactPicker({ title, contacts, notice }) {
   const amountField = useAmountField();
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
-  const [checkedIds, toggleIds] = useCheckedIds();
+  const [checkedIds, toggleIds] = useToggleSet();
   const [groupId, setGroupId] = useState(null);
   const [budget, setBudget] = useState({ value: '' });
 
+  const leaveScreen = useLeaveGuard(checkedIds.size > 0);
+
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => filterByName(contacts, deferredQuery), [contacts, deferredQuery]);
-  const addedIds = useMemo(
+  const addedRefs = useMemo(
     () => new Set(recipients.map(({ contactRef }) => contactRef)),
     [recipients],
   );
@@ -62,12 +63,12 @@ export default function ContactPicker({ title, contacts, notice }) {
         onProgress,
       }),
     );
-    navigation.goBack();
+    leaveScreen();
     showSnackbar({ message: `${people} added` });
   }
 
   function renderContact({ item: contact }) {
-    const isAdded = addedIds.has(contact.id);
+    const isAdded = addedRefs.has(toContactRef(contact));
     const nameNote = hasName(contact.name) ? 'This name is already on your list' : null;
     return (
       <PersonCheckRow

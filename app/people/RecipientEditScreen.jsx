@@ -19,8 +19,8 @@ export default function RecipientEditScreen({ navigation, route }) {
   const isNew = !recipientId;
 
   function handleSaved(newIds) {
-    if (isNew) form.leave(() => navigation.replace('Recipient', { recipientId: newIds[0] }));
-    else form.leave();
+    if (isNew) form.leaveScreen(() => navigation.replace('Recipient', { recipientId: newIds[0] }));
+    else form.leaveScreen();
   }
 
   function startNextRecipient(newIds, { name }) {
@@ -29,7 +29,7 @@ export default function RecipientEditScreen({ navigation, route }) {
   }
 
   async function handleDelete() {
-    if (await deleteRecipient(recipient)) form.leave(navigation.popToTop);
+    if (await deleteRecipient(recipient)) form.leaveScreen(navigation.popToTop);
   }
 
   return (

@@ -9,12 +9,12 @@ import { useFormatCents, useGiftData } from '@/context/GiftDataContext';
 import { calculateBudget } from '@/domain/budget';
 import { listRecipientHistory } from '@/domain/seasons';
 import { formatCount, joinParts } from '@/domain/text';
-import { useCheckedIds } from '@/hooks/useCheckedIds';
+import { useToggleSet } from '@/hooks/useToggleSet';
 
 export default function RecipientHistory({ recipientId }) {
   const data = useGiftData();
   const formatCents = useFormatCents();
-  const [openYears, toggleYears] = useCheckedIds();
+  const [openYears, toggleYears] = useToggleSet();
 
   return listRecipientHistory(data, recipientId).map(({ year, gifts }) => {
     const isOpen = openYears.has(year);

@@ -32,7 +32,7 @@ export default function RecipientScreen({ navigation, route }) {
   const section = {
     key: 'gifts',
     title: formatCount(summary.gifts.length, 'gift'),
-    action: <TextButton label="Select" onPress={selection.start} />,
+    action: <TextButton label="Select" onPress={selection.startSelection} />,
     gifts: sortByStatus(summary.gifts),
     describeGift: (gift) => getStoreName(gift.storeId, storesById),
   };

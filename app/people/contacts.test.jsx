@@ -69,8 +69,20 @@ test('an invalid budget gets a message and imports no one', async () => {
 });
 
 test('a contact who was already added is marked and cannot be added again', async () => {
-  await openContacts({ people: [{ name: 'Benny', contactRef: '2' }] });
+  await openContacts();
+  await tap('Ben Ito', 'Import 1 person', 'Add', 'Import from contacts');
   expect(getControl('Ben Ito, Already added')).toBeDisabled();
+});
+
+test('a contact that only shares its id with one from another phone can be added', async () => {
+  await openContacts({ people: [{ name: 'Mom', contactRef: '2:Mom' }] });
+  expect(getControl('Ben Ito')).toBeEnabled();
+});
+
+test('leaving with contacts checked asks first', async () => {
+  await openContacts();
+  await tap('Ben Ito', 'Back');
+  expect(screen.getByText('Discard changes?')).toBeVisible();
 });
 
 test('limited access offers to choose more contacts', async () => {

@@ -82,7 +82,7 @@ export default function ProgressScreen({ navigation, route: { params } }) {
       {!selection.isActive && (
         <>
           <View style={[styles.divider, { backgroundColor: border }]} />
-          <TextButton label="Select" onPress={selection.start} />
+          <TextButton label="Select" onPress={selection.startSelection} />
         </>
       )}
     </View>

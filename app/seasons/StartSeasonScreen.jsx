@@ -11,29 +11,35 @@ import SectionHeader from '@/components/SectionHeader';
 import SelectAllButton from '@/components/SelectAllButton';
 import Text from '@/components/Text';
 import { STATUS_DETAILS } from '@/constants/statuses';
-import { useRepository } from '@/context/GiftDataContext';
+import { useGiftData } from '@/context/GiftDataContext';
 import { startSeason } from '@/database/seasons';
 import { listIds } from '@/domain/collections';
 import { sortByStatus } from '@/domain/gifts';
 import { formatCount, joinParts } from '@/domain/text';
-import { useCheckedIds } from '@/hooks/useCheckedIds';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useWrite } from '@/hooks/useWrite';
 
 export default function StartSeasonScreen({ navigation, route }) {
   const { year } = route.params;
-  // The ending season, as it was when the screen opened.
-  const [data] = useState(useRepository().getSnapshot);
+  const data = useGiftData();
   const write = useWrite();
   const runExclusively = useExclusiveAction();
   const endingYear = data.settings.seasonYear;
   const gifts = sortByStatus(data.gifts.filter((gift) => gift.status !== 'wrapped'));
-  const [checkedIds, toggleIds] = useCheckedIds(() =>
-    listIds(gifts.filter((gift) => gift.status === 'todo')),
-  );
-  const toggleGifts = (toggledGifts) => toggleIds(listIds(toggledGifts));
+  // To-do gifts start checked, also those that an import adds while this screen is open.
+  const [choicesById, setChoicesById] = useState({});
+  const isChecked = (gift) => choicesById[gift.id] ?? gift.status === 'todo';
+  const checkedIds = new Set(listIds(gifts.filter(isChecked)));
 
-  async function start() {
+  function toggleGifts(toggledGifts) {
+    const choice = !toggledGifts.every(isChecked);
+    setChoicesById({
+      ...choicesById,
+      ...Object.fromEntries(toggledGifts.map(({ id }) => [id, choice])),
+    });
+  }
+
+  async function startYear() {
     const input = { year, carriedGiftIds: [...checkedIds] };
     const { isSaved } = await write(startSeason, input, {
       undoMessage: `Christmas ${year} started`,
@@ -64,7 +70,7 @@ export default function StartSeasonScreen({ navigation, route }) {
           <Button
             label={`Start Christmas ${year}`}
             icon="sparkles"
-            onPress={() => runExclusively(start)}
+            onPress={() => runExclusively(startYear)}
           />
         </>
       }

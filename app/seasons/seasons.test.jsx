@@ -56,6 +56,12 @@ test('the unwrapped gifts are offered, with the to-do ones checked', async () =>
   ]);
 });
 
+test('Select all carries over every unwrapped gift', async () => {
+  await renderLater(1);
+  await tap(START_LABEL, 'Select all: Carry over', START_LABEL);
+  expect(getControl(/^Ana, 2 gifts/)).toBeVisible();
+});
+
 test('Undo returns to the previous season', async () => {
   await startNextSeason();
   await tap('Undo');

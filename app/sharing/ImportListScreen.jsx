@@ -10,12 +10,13 @@ import ImportPreview from './ImportPreview';
 
 const TITLE = 'Import a list';
 
-export default function ImportListScreen() {
+export default function ImportListScreen({ route }) {
+  const { importId } = route.params;
   const { pendingImport, clearImport } = usePendingImport();
   const { pickListFile } = useFilePickers();
   const { id, list, error } = pendingImport ?? {};
 
-  useEffect(() => clearImport, [clearImport]);
+  useEffect(() => () => clearImport(importId), [clearImport, importId]);
 
   if (list) return <ImportPreview key={id} title={TITLE} list={list} />;
   return (

@@ -15,7 +15,7 @@ import { groupBy, listIds } from '@/domain/collections';
 import { createNameChecker } from '@/domain/people';
 import { selectRecipients } from '@/domain/sharedList';
 import { formatCount, formatListSize, joinParts } from '@/domain/text';
-import { useCheckedIds } from '@/hooks/useCheckedIds';
+import { useToggleSet } from '@/hooks/useToggleSet';
 import { useTask } from '@/hooks/useTask';
 import { importList } from '@/workflows/listImport';
 
@@ -26,7 +26,7 @@ export default function ImportPreview({ title, list }) {
   const { runWithProgress, showNotice } = useDialogs();
   const showSnackbar = useShowSnackbar();
   const runTask = useTask();
-  const [checkedIds, toggleIds] = useCheckedIds(() => listIds(list.recipients));
+  const [checkedIds, toggleIds] = useToggleSet(() => listIds(list.recipients));
   const hasName = useMemo(() => createNameChecker(recipients), [recipients]);
   const giftsByRecipientId = useMemo(() => groupBy(list.gifts, (gift) => gift.recipientId), [list]);
   const chosenList = selectRecipients(list, checkedIds);

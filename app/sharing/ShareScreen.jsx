@@ -15,7 +15,7 @@ import { useGiftData } from '@/context/GiftDataContext';
 import { listIds } from '@/domain/collections';
 import { buildSharedList } from '@/domain/sharedList';
 import { formatCount, formatListSize } from '@/domain/text';
-import { useCheckedIds } from '@/hooks/useCheckedIds';
+import { useToggleSet } from '@/hooks/useToggleSet';
 import { useListSharing } from '@/hooks/useListSharing';
 
 const INCLUDE_LABELS = {
@@ -31,7 +31,7 @@ export default function ShareScreen({ route: { params } }) {
   const groupId = recipient ? recipient.groupId : params.groupId;
   const group = data.groupsById.get(groupId);
   const [scope, setScope] = useState(recipient ? 'recipient' : 'group');
-  const [leftOutIds, toggleIds] = useCheckedIds();
+  const [excludedIds, toggleIds] = useToggleSet();
   const [includes, setIncludes] = useState({
     includesPrices: true,
     includesNotes: true,
@@ -42,7 +42,7 @@ export default function ShareScreen({ route: { params } }) {
   const members = isGroup
     ? data.recipients.filter((member) => member.groupId === groupId)
     : [recipient];
-  const recipientIds = new Set(listIds(members).filter((id) => !leftOutIds.has(id)));
+  const recipientIds = new Set(listIds(members).filter((id) => !excludedIds.has(id)));
   const options = { recipientIds, includesGroup: isGroup, ...includes };
   const listName = isGroup ? (group?.name ?? 'Gifts') : recipient.name;
 

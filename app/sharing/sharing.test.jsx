@@ -120,6 +120,17 @@ describe('importing', () => {
     expect(screen.getByText('2 people, 5 gifts')).toBeVisible();
   });
 
+  test('a file that arrives during an import opens after it', async () => {
+    const { state } = await pickFile(FAMILY_TEXT);
+    let finishImport;
+    state.sqlite.beforeCall = (sql) =>
+      sql === 'COMMIT' && new Promise((resolve) => (finishImport = resolve));
+    await tap(/^Ana,/, 'Import as new');
+    await dispatch(() => state.fileEvents.emit(state.temporaryFiles.write('inbox:a', FAMILY_TEXT)));
+    await dispatch(finishImport);
+    expect(screen.getByText('2 people, 5 gifts')).toBeVisible();
+  });
+
   test('the same file can be opened twice', async () => {
     const { state } = await renderApp();
     const openFile = () =>

@@ -79,7 +79,7 @@ export default function ShoppingListScreen({ route }) {
       sections={sections}
       header={
         <Header title={store?.name ?? NO_STORE_TITLE}>
-          <TextButton label="Select" disabled={isEmpty} onPress={selection.start} />
+          <TextButton label="Select" disabled={isEmpty} onPress={selection.startSelection} />
           <IconButton
             icon="print-outline"
             label="Print"

@@ -5,7 +5,7 @@ import Badge from '@/components/Badge';
 import Row from '@/components/Row';
 import { useFormatCents } from '@/context/GiftDataContext';
 import { NO_STORE_TITLE } from '@/domain/shoppingList';
-import { getMonogram } from '@/domain/text';
+import { getMonogram, joinLabel } from '@/domain/text';
 
 function StoreRow({ store, counts, toBuyCents, onOpen }) {
   const formatCents = useFormatCents();
@@ -13,7 +13,7 @@ function StoreRow({ store, counts, toBuyCents, onOpen }) {
   const hasAmount = toBuyCents !== null;
   return (
     <Row
-      label={[title, counts, hasAmount && formatCents(toBuyCents)].filter(Boolean).join(', ')}
+      label={joinLabel(title, counts, hasAmount && formatCents(toBuyCents))}
       title={title}
       subtitle={counts}
       tone={store?.tone}

@@ -107,11 +107,15 @@ export default function GiftListScreen({
   const selectedGifts = sections.flatMap(({ gifts }) =>
     gifts.filter(({ id }) => selectedIds.has(id)),
   );
-  const closeButton = <IconButton icon="close" label="Stop selecting" onPress={selection.end} />;
+  const closeButton = (
+    <IconButton icon="close" label="Stop selecting" onPress={selection.endSelection} />
+  );
   return (
     <Screen
       header={<Header title={`${selectedGifts.length} selected`} leading={closeButton} />}
-      footer={<SelectionBar gifts={selectedGifts} actions={actions} onDone={selection.end} />}
+      footer={
+        <SelectionBar gifts={selectedGifts} actions={actions} onDone={selection.endSelection} />
+      }
     >
       {toolbar}
       {list}

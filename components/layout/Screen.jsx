@@ -1,7 +1,7 @@
 /** The frame of every screen: safe areas, keyboard avoidance, header, footer and snackbar. */
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
@@ -12,10 +12,12 @@ export default function Screen({ header, footer, floatingButton, children }) {
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
+  // Android is edge-to-edge and does not resize for the keyboard. On iOS, ScrollBody insets itself,
+  // so only a footer needs the padding.
+  const avoidsKeyboard = !isTab && (Platform.OS === 'android' || Boolean(footer));
   return (
-    // Android is edge-to-edge and does not resize for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView
-      enabled={!isTab}
+      enabled={avoidsKeyboard}
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: palette.background }]}

@@ -1,4 +1,4 @@
-/** Spent and planned against a budget. It is red when `remainingCents` is negative. */
+/** Spent and planned against a budget. It is red when over budget. */
 import ProgressBar from '@/components/ProgressBar';
 
 export default function BudgetBar({ figures, isAnimated }) {
@@ -7,7 +7,7 @@ export default function BudgetBar({ figures, isAnimated }) {
       value={figures.spentCents}
       pendingValue={figures.plannedCents}
       max={figures.budgetCents}
-      color={figures.remainingCents < 0 ? 'danger' : 'primary'}
+      color={figures.isOverBudget ? 'danger' : 'primary'}
       isAnimated={isAnimated}
     />
   );

@@ -7,11 +7,11 @@ import { radii, spacing } from '@/constants/tokens';
 import { useFormatCents } from '@/context/GiftDataContext';
 import { usePalette } from '@/context/PaletteContext';
 import { describeSpending } from '@/domain/budget';
-import { formatCount } from '@/domain/text';
+import { formatCount, joinLabel } from '@/domain/text';
 import Avatar from './Avatar';
 import BudgetBar from './BudgetBar';
 
-/** Returns the most pressing fact about a person's gifts, and its color if it stands out. */
+/** Returns the highest-priority state of a person's gifts, with a color if it is emphasized. */
 function describeProgress(summary, formatCents) {
   if (summary.isOverBudget) {
     return { text: `${formatCents(-summary.remainingCents)} over budget`, color: 'danger' };
@@ -33,7 +33,7 @@ export default function PersonCard({ summary, groupTone, ...touchableProps }) {
 
   return (
     <Touchable
-      label={[recipient.name, giftCount, progress?.text, spending].filter(Boolean).join(', ')}
+      label={joinLabel(recipient.name, giftCount, progress?.text, spending)}
       style={[styles.card, { backgroundColor: palette.tones[tone].fill }]}
       {...touchableProps}
     >

@@ -3,7 +3,7 @@ import { updateSettings } from '@/database/settings';
 import { generateContacts } from '@/dev/sampleData/generate';
 import { loadSample, TEST_PIN } from '@/dev/sampleData';
 import { encodeBase64 } from '@/dev/standIns/base64';
-import { launch } from '@/workflows/launch';
+import { launchApp } from '@/workflows/launch';
 import { enableLock } from '@/workflows/lockSettings';
 import { canvasToJpeg } from './browserCapabilities';
 
@@ -24,7 +24,7 @@ function setDate(state, date) {
 
 export async function seedPreview({ device, state }, query) {
   setDate(state, query.get('sampleDate') ?? query.get('date'));
-  const services = { repository: await launch(device), device };
+  const services = { repository: await launchApp(device), device };
   await loadSample(services, query.get('sample'), drawImage);
   if (!query.has('lock')) return;
   await enableLock(services, TEST_PIN);

@@ -72,6 +72,19 @@ const SCENES = {
   },
   'gift-edit': { steps: [ANA, scrollDown, SCARF] },
   'gift-copy': { steps: [ANA, scrollDown, SCARF, 'Copy to…', 'Select all: Family'] },
+  'gift-copy-duplicate': {
+    steps: [
+      ANA,
+      'Add gift',
+      type('Gift for Ana', 'Train set'),
+      'Save',
+      scrollDown,
+      /^Train set,/,
+      'Copy to…',
+      'Select all: Family',
+      'Copy to 2 people',
+    ],
+  },
   'gift-move': { steps: [ANA, scrollDown, SCARF, 'Move to…'] },
   'photo-menu': { query: { clipboard: 'image' }, steps: [ANA, scrollDown, SCARF, 'Change photo'] },
   photo: { steps: [ANA, scrollDown, SCARF, 'Change photo', choose('View photo')] },
@@ -81,6 +94,7 @@ const SCENES = {
   },
   'note-empty': { steps: [ANA, 'Add from note'] },
   note: { steps: [ANA, 'Add from note', type('Note', NOTE)] },
+  'note-price-accepted': { steps: [ANA, 'Add from note', type('Note', NOTE), /^Use \$20/] },
   'note-overflow': { steps: [ANA, 'Add from note', type('Note', 'Socks $5\n'.repeat(104))] },
   contacts: { steps: ['Add', choose('Import from contacts'), 'Ada Abbott'] },
   'contacts-limited': {
@@ -127,6 +141,15 @@ const SCENES = {
   'lock-forgot': { query: LOCKED, steps: ['Forgot your PIN?'] },
   'lock-missing-hash': { query: { lock: 'missingHash' } },
   'lock-store-error': { query: { ...LOCKED, fail: 'secureStore' } },
+  'reset-failed': {
+    query: { fail: 'write' },
+    steps: [
+      'Settings',
+      'Delete all data',
+      type('Type DELETE to confirm', 'DELETE'),
+      'Delete everything',
+    ],
+  },
   'open-failed': { query: { fail: 'open', persist: 'off' } },
   'extremes-people': { query: EXTREMES },
   'extremes-person': { query: EXTREMES, steps: [AUNT] },

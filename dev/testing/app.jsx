@@ -20,7 +20,7 @@ export async function advanceTime(durationMs) {
 }
 
 /** Lets writes, effects and animations finish. Each round can start the timers of the next. */
-async function settle() {
+async function flushUpdates() {
   for (let round = 0; round < 3; round += 1) await advanceTime(ANIMATION_MS);
 }
 
@@ -30,14 +30,14 @@ export async function dispatch(action) {
   await act(async () => {
     action();
   });
-  await settle();
+  await flushUpdates();
 }
 
 /** Starts the app on `device`, as a new process: any running instance ends first. */
 export async function startApp({ device }) {
   await cleanupAsync();
   render(<App device={device} />);
-  await settle();
+  await flushUpdates();
 }
 
 /**

@@ -7,7 +7,7 @@ import { selectTables } from '@/database/tables';
 import { addPeople } from '@/dev/sampleData';
 import { createStandIns } from '@/dev/standIns';
 import { encodeBase64 } from '@/dev/standIns/base64';
-import { launch } from '@/workflows/launch';
+import { launchApp } from '@/workflows/launch';
 
 export const TEST_DATE = '2026-12-07T10:00';
 
@@ -40,7 +40,7 @@ export async function createTestDevice({ date = TEST_DATE, locale, ...options } 
 /** Returns `{ repository, device, state }` with `people` added; see `addPeople`. */
 export async function createTestServices({ people = [], ...options } = {}) {
   const { device, state } = await createTestDevice(options);
-  const services = { repository: await launch(device), device, state };
+  const services = { repository: await launchApp(device), device, state };
   await addPeople(services, people);
   return services;
 }
