@@ -43,7 +43,12 @@ export default function CheckRow({
         <>
           <View
             aria-hidden
-            style={[styles.box, { borderColor: isChecked ? palette.check : palette.secondary }]}
+            style={[
+              styles.box,
+              isChecked
+                ? { borderColor: palette.check, backgroundColor: palette.check }
+                : { borderColor: palette.secondary },
+            ]}
           >
             {isChecked && (
               <Animated.View entering={tappedTitle === title ? CHECK_ANIMATION : undefined}>

@@ -1,4 +1,5 @@
 /** Adds a recipient, or edits the one in `recipientId`. */
+import { useRef } from 'react';
 import ActionList from '@/components/ActionList';
 import Button from '@/components/Button';
 import FormScreen from '@/components/forms/FormScreen';
@@ -16,6 +17,7 @@ export default function RecipientEditScreen({ navigation, route }) {
   const form = useRecipientForm({ recipient, groupId });
   const deleteRecipient = useRecipientDeletion();
   const showSnackbar = useShowSnackbar();
+  const nameInputRef = useRef(null);
   const isNew = !recipientId;
 
   function handleSaved(newIds) {
@@ -25,6 +27,7 @@ export default function RecipientEditScreen({ navigation, route }) {
 
   function startNextRecipient(newIds, { name }) {
     form.reset({ ...form.values, name: '', notes: '', photoName: null });
+    nameInputRef.current.focus();
     showSnackbar({ message: `${name} added` });
   }
 
@@ -36,6 +39,7 @@ export default function RecipientEditScreen({ navigation, route }) {
     <FormScreen title={isNew ? 'New person' : 'Edit person'} form={form} onSaved={handleSaved}>
       <NameAndPhotoFields
         form={form}
+        ref={nameInputRef}
         name="name"
         label="Name"
         autoFocus={isNew}

@@ -7,11 +7,7 @@ import App from '@/app/App';
 import { createPreviewDevice } from './previewDevice';
 
 // react-native-web reports these for code that is right on a phone.
-LogBox.ignoreLogs([
-  'BackHandler is not supported on web',
-  '`useNativeDriver` is not supported',
-  'props.pointerEvents is deprecated',
-]);
+LogBox.ignoreLogs(['BackHandler is not supported on web', '`useNativeDriver` is not supported']);
 
 performance.mark('stand-ins-start');
 createPreviewDevice(new URLSearchParams(window.location.search)).then((device) => {
