@@ -16,23 +16,25 @@ const RepositoryContext = createContext(null);
 const GiftDataContext = createContext(null);
 const MoneyFormatContext = createContext(null);
 
+function useRepositorySetting(repository, name) {
+  return useSyncExternalStore(repository.subscribe, () => repository.getSnapshot().settings[name]);
+}
+
 export function GiftDataProvider({ repository, children }) {
   const { locale } = useDevice();
-  const data = useSyncExternalStore(repository.subscribe, repository.getSnapshot);
-  const { currencySymbol } = data.settings;
+  const currencySymbol = useRepositorySetting(repository, 'currencySymbol');
   const moneyFormat = useMemo(() => ({ ...locale, currencySymbol }), [locale, currencySymbol]);
   return (
     <RepositoryContext value={repository}>
-      <MoneyFormatContext value={moneyFormat}>
-        <GiftDataContext value={data}>{children}</GiftDataContext>
-      </MoneyFormatContext>
+      <MoneyFormatContext value={moneyFormat}>{children}</MoneyFormatContext>
     </RepositoryContext>
   );
 }
 
-/** Wraps a stack screen, so that after a write the focused screen renders before those below it. */
+/** Provides the snapshot to a stack screen. After a write, the focused screen renders first. */
 export function ScreenDataProvider({ children }) {
-  const data = useGiftData();
+  const { subscribe, getSnapshot } = useRepository();
+  const data = useSyncExternalStore(subscribe, getSnapshot);
   const deferredData = useDeferredValue(data);
   const isFocused = useIsFocused();
   return <GiftDataContext value={isFocused ? data : deferredData}>{children}</GiftDataContext>;
@@ -49,6 +51,11 @@ export function TabDataProvider({ routeKey, children }) {
 
 export function useRepository() {
   return useContext(RepositoryContext);
+}
+
+/** Returns one setting. Unlike `useGiftData`, it also works outside a screen. */
+export function useSetting(name) {
+  return useRepositorySetting(useRepository(), name);
 }
 
 export function useGiftData() {

@@ -2,7 +2,7 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { shouldRelock } from '@/domain/lockPolicy';
 import { useDevice } from './DeviceContext';
-import { useGiftData } from './GiftDataContext';
+import { useSetting } from './GiftDataContext';
 
 const LockContext = createContext(null);
 
@@ -11,7 +11,7 @@ export const BehindLockContext = createContext(false);
 
 export function LockProvider({ children }) {
   const device = useDevice();
-  const { lockEnabled } = useGiftData().settings;
+  const lockEnabled = useSetting('lockEnabled');
   // "launch", "resume" or "manual" while locked, and otherwise null.
   const [lockReason, setLockReason] = useState(lockEnabled ? 'launch' : null);
   const [hasUnlocked, setHasUnlocked] = useState(!lockEnabled);

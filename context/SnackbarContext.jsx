@@ -1,41 +1,38 @@
-/** The current snackbar, `{ message, undoToken? }`. The focused screen draws it. */
+/** The current snackbar, `{ message, undoToken? }` or null. The focused screen draws it. */
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useRepository } from './GiftDataContext';
+import { createObservable, useObservedValue } from './observable';
 
 const VISIBLE_MS = 8000;
 
 const SnackbarContext = createContext(null);
-const SetSnackbarContext = createContext(null);
 
 export function SnackbarProvider({ children }) {
   const repository = useRepository();
-  const [snackbar, setSnackbar] = useState(null);
+  const [observable] = useState(() => createObservable(null));
+  const snackbar = useObservedValue(observable);
 
   // A later change expires the undo.
-  useEffect(() => repository.subscribe(() => setSnackbar(null)), [repository]);
+  useEffect(() => repository.subscribe(() => observable.setValue(null)), [repository, observable]);
 
   useEffect(() => {
     if (!snackbar) return undefined;
     AccessibilityInfo.announceForAccessibility(snackbar.message);
-    const timeout = setTimeout(() => setSnackbar(null), VISIBLE_MS);
+    const timeout = setTimeout(() => observable.setValue(null), VISIBLE_MS);
     return () => {
       clearTimeout(timeout);
       if (snackbar.undoToken) repository.discardUndo(snackbar.undoToken);
     };
-  }, [repository, snackbar]);
+  }, [repository, observable, snackbar]);
 
-  return (
-    <SetSnackbarContext value={setSnackbar}>
-      <SnackbarContext value={snackbar}>{children}</SnackbarContext>
-    </SetSnackbarContext>
-  );
+  return <SnackbarContext value={observable}>{children}</SnackbarContext>;
 }
 
 export function useSnackbar() {
-  return useContext(SnackbarContext);
+  return useObservedValue(useContext(SnackbarContext));
 }
 
 export function useShowSnackbar() {
-  return useContext(SetSnackbarContext);
+  return useContext(SnackbarContext).setValue;
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useGiftData, useMoneyFormat } from '@/context/GiftDataContext';
 import { createGifts } from '@/database/gifts';
 import { describeGifts } from '@/domain/gifts';
@@ -23,31 +23,26 @@ export function useNoteForm(recipientId) {
   const isStoreChosen = chosenStoreId !== undefined;
   const storeId = isStoreChosen ? chosenStoreId : defaultStoreId;
 
-  const previewText = useDeferredValue(text);
-  const preview = useMemo(
-    () => parseNoteEntries(previewText, moneyFormat),
-    [previewText, moneyFormat],
+  const { entries, overflowLines } = useMemo(
+    () => parseNoteEntries(text, moneyFormat),
+    [text, moneyFormat],
   );
-
-  function buildRows(entries) {
-    return entries.map((entry) => ({
-      key: entry.key,
-      kind: entry.kind,
-      isSuggestionAccepted: acceptedKeys.has(entry.key),
-      ...toPreviewGift(entry, {
-        isToggled: toggledKeys.has(entry.key),
-        isSuggestionAccepted: acceptedKeys.has(entry.key),
-      }),
-    }));
-  }
+  const rows = entries.map((entry) => {
+    const isToggled = toggledKeys.has(entry.key);
+    const isSuggestionAccepted = acceptedKeys.has(entry.key);
+    const gift = toPreviewGift(entry, { isToggled, isSuggestionAccepted });
+    return { key: entry.key, kind: entry.kind, isSuggestionAccepted, ...gift };
+  });
+  const includedRows = rows.filter((row) => row.isIncluded);
 
   async function addGifts() {
-    // The preview may be one keystroke behind the text.
-    const { entries, overflowLines } = parseNoteEntries(text, moneyFormat);
-    const gifts = buildRows(entries)
-      .filter((row) => row.isIncluded)
-      .map(({ title, priceCents, link }) => ({ recipientId, title, priceCents, link, storeId }));
-    if (gifts.length === 0) return;
+    const gifts = includedRows.map(({ title, priceCents, link }) => ({
+      recipientId,
+      title,
+      priceCents,
+      link,
+      storeId,
+    }));
     const undoMessage = `${describeGifts(gifts)} added`;
     const { isSaved } = await write(createGifts, { gifts, isStoreChosen }, { undoMessage });
     if (!isSaved) return;
@@ -60,7 +55,6 @@ export function useNoteForm(recipientId) {
     toggleSuggestions([...acceptedKeys]);
   }
 
-  const rows = buildRows(preview.entries);
   return {
     text,
     setText,
@@ -69,8 +63,8 @@ export function useNoteForm(recipientId) {
     rows,
     toggleRows,
     toggleSuggestions,
-    includedCount: rows.filter((row) => row.isIncluded).length,
-    overflowLineCount: preview.overflowLines.length,
+    includedCount: includedRows.length,
+    overflowLineCount: overflowLines.length,
     submit: () => runExclusively(addGifts),
   };
 }

@@ -5,7 +5,7 @@ import Card from '@/components/Card';
 import ResetForm from '@/components/ResetForm';
 import TextButton from '@/components/TextButton';
 import { useDevice } from '@/context/DeviceContext';
-import { useGiftData } from '@/context/GiftDataContext';
+import { useSetting } from '@/context/GiftDataContext';
 import { useLock } from '@/context/LockContext';
 import { usePalette } from '@/context/PaletteContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -18,7 +18,7 @@ import PinRecovery from './PinRecovery';
 export default function LockScreen() {
   const device = useDevice();
   const palette = usePalette();
-  const { biometricEnabled } = useGiftData().settings;
+  const biometricEnabled = useSetting('biometricEnabled');
   const { lockReason, unlock } = useLock();
   const [isPinForgotten, setIsPinForgotten] = useState(false);
   const [hasPrompted, setHasPrompted] = useState(false);

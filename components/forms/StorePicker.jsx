@@ -1,10 +1,11 @@
 /** Picks a store id or null, with recent stores first. */
+import { memo } from 'react';
 import { useGiftData } from '@/context/GiftDataContext';
 import { listStoreChoices, NO_STORE_LABEL } from '@/domain/stores';
 import { useStorePrompts } from '@/hooks/useStorePrompts';
 import PickerField from './PickerField';
 
-export default function StorePicker({ value, ...props }) {
+function StorePicker({ value, ...props }) {
   const { stores } = useGiftData();
   const { promptNewStore } = useStorePrompts();
   return (
@@ -19,3 +20,5 @@ export default function StorePicker({ value, ...props }) {
     />
   );
 }
+
+export default memo(StorePicker);
