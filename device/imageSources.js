@@ -11,16 +11,24 @@ function toImage(result) {
   return asset ? { uri: asset.uri } : null;
 }
 
+// When Android recreates the activity but keeps the process, the result goes to the original call.
+let lastPickerResult = null;
+
+async function launchPicker(launch) {
+  lastPickerResult = launch(PICKER_OPTIONS);
+  return toImage(await lastPickerResult);
+}
+
 export const imageSources = {
   /** The system picker needs no permission. */
-  pickFromLibrary: async () => toImage(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
+  pickFromLibrary: () => launchPicker(ImagePicker.launchImageLibraryAsync),
 
   /** @throws {PermissionError} If camera access is denied. */
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) throw new PermissionError('camera permission is not granted');
     try {
-      return toImage(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+      return await launchPicker(ImagePicker.launchCameraAsync);
     } catch (error) {
       // Android 7 to 9 also ask for storage access here.
       if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') throw new PermissionError(error.message);
@@ -28,8 +36,9 @@ export const imageSources = {
     }
   },
 
-  /** Returns the image that was chosen while Android had ended the app. */
-  getPendingImage: async () => toImage(await ImagePicker.getPendingResultAsync()),
+  /** Returns the image that was chosen while Android had ended the app or its activity. */
+  getPendingImage: async () =>
+    toImage((await ImagePicker.getPendingResultAsync()) ?? (await lastPickerResult)),
 
   hasClipboardImage: () => Clipboard.hasImageAsync(),
 

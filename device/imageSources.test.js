@@ -37,12 +37,24 @@ test('denied storage access on old Android is a PermissionError', async () => {
 
 test.each([
   [PICKED, { uri: 'file:///a.jpg' }],
-  [null, null],
   [{ code: 'ERR_FAILED', message: 'failed' }, null],
 ])('the pending result %j gives %j', async (result, expectedImage) => {
   ImagePicker.getPendingResultAsync.mockResolvedValue(result);
   expect(await imageSources.getPendingImage()).toEqual(expectedImage);
 });
+
+test.each([
+  [PICKED, { uri: 'file:///a.jpg' }],
+  [{ canceled: true, assets: null }, null],
+])(
+  "with no pending result, this process's last result %j gives %j",
+  async (result, expectedImage) => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(result);
+    imageSources.pickFromLibrary();
+    expect(await imageSources.getPendingImage()).toEqual(expectedImage);
+  },
+);
 
 test.each([
   [{ data: 'data:image/jpeg;base64,AA\nAA' }, { base64: 'AA\nAA' }],

@@ -4,9 +4,10 @@ import { createGifts } from '@/database/gifts';
 import { describeGifts } from '@/domain/gifts';
 import { parseNoteEntries, toPreviewGift } from '@/domain/note';
 import { getDefaultStoreId } from '@/domain/stores';
-import { useToggleSet } from './useToggleSet';
+
 import { useExclusiveAction } from './useExclusiveAction';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useToggleSet } from './useToggleSet';
 import { useWrite } from './useWrite';
 
 /** The state of Add from note. A choice made in the preview stays with its line's text. */

@@ -17,6 +17,7 @@ export function usePhotoPicker({ values, draftValues, onChange }) {
   const { confirm, showError, showMenu, showNotice } = useDialogs();
   const [isSaving, setIsSaving] = useState(false);
   const newPhotoNamesRef = useRef([]);
+  const isMountedRef = useRef(false);
   const { imageSources } = device;
   const { photoName } = values;
 
@@ -30,22 +31,29 @@ export function usePhotoPicker({ values, draftValues, onChange }) {
     if (shouldOpenSettings) await device.links.openSettings();
   }
 
-  async function attachImage(getImage) {
-    try {
-      const routes = navigation.getState().routes.map(({ name, params }) => ({ name, params }));
-      await repository.saveUiState('draft', { routes, values });
-      const image = await getImage().finally(() => repository.saveUiState('draft', null));
-      if (!image) return;
-      setIsSaving(true);
-      const newPhotoName = await savePhoto(device, image);
-      newPhotoNamesRef.current.push(newPhotoName);
-      onChange(newPhotoName);
-    } catch (error) {
-      if (error instanceof PermissionError) explainCameraDenial();
-      else showError("The photo wasn't added", error);
-    } finally {
-      setIsSaving(false);
-    }
+  function showFailure(error) {
+    if (error instanceof PermissionError) explainCameraDenial();
+    else showError("The photo wasn't added", error);
+  }
+
+  /** Waits for a picker, deletes the stored draft and saves the image, if there is one. */
+  async function receiveImage(imagePromise) {
+    await Promise.allSettled([imagePromise]);
+    // Android recreated the activity meanwhile. The reopened form receives the image.
+    if (!isMountedRef.current) return;
+    await repository.saveUiState('draft', null);
+    const image = await imagePromise;
+    if (!image) return;
+    setIsSaving(true);
+    const newPhotoName = await savePhoto(device, image).finally(() => setIsSaving(false));
+    newPhotoNamesRef.current.push(newPhotoName);
+    onChange(newPhotoName);
+  }
+
+  async function pickImage(getImage) {
+    const routes = navigation.getState().routes.map(({ name, params }) => ({ name, params }));
+    await repository.saveUiState('draft', { routes, values });
+    await receiveImage(getImage());
   }
 
   async function readClipboardImage() {
@@ -65,7 +73,7 @@ export function usePhotoPicker({ values, draftValues, onChange }) {
       label,
       icon,
       tone: 'mint',
-      onSelect: () => attachImage(getImage),
+      onSelect: () => pickImage(getImage).catch(showFailure),
     });
     await showMenu({
       title: photoName ? 'Photo' : 'Add a photo',
@@ -88,19 +96,22 @@ export function usePhotoPicker({ values, draftValues, onChange }) {
     });
   }
 
-  const resumeDraft = useEffectEvent((getImage) => attachImage(getImage));
+  const resumeDraft = useEffectEvent(() =>
+    receiveImage(imageSources.getPendingImage()).catch(showFailure),
+  );
   useEffect(() => {
-    if (!draftValues) return;
-    imageSources.getPendingImage().then(
-      (image) => resumeDraft(async () => image),
-      (error) => resumeDraft(() => Promise.reject(error)),
-    );
-  }, [draftValues, imageSources]);
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- State is set only after the image arrives.
+    if (draftValues) resumeDraft();
+  }, [draftValues]);
 
   // When the form closes, the photos that it did not save are deleted.
   useEffect(() => {
     const newPhotoNames = newPhotoNamesRef.current;
-    return () => repository.deleteUnusedPhotos(newPhotoNames);
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      repository.deleteUnusedPhotos(newPhotoNames);
+    };
   }, [repository]);
 
   return { isSaving, openMenu };

@@ -104,6 +104,18 @@ describe('when the app is ended while the camera is open', () => {
     expect(listStoredPhotos(app)).toEqual([createJpegBytes('pending')]);
   });
 
+  test('a result that reaches the closed form first does not delete the draft', async () => {
+    const app = await openGift();
+    await type('Notes', 'Half typed');
+    let resolveCamera;
+    app.state.chooseImage = () => new Promise((resolve) => (resolveCamera = resolve));
+    await tap('Add photo', 'Take photo');
+    await screen.unmountAsync();
+    await dispatch(() => resolveCamera(createImage('late')));
+    await startApp(app);
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half typed');
+  });
+
   test('the form reopens only once', async () => {
     const app = await restartBehindCamera();
     await tap('Save');
