@@ -3,15 +3,15 @@
  * there is an `onPress`. `accessory` is a separate control at the end. Trailing content and the
  * accessory move below the text when it would otherwise have too little room.
  */
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, typography } from '@/constants/tokens';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
 import Icon from './Icon';
 import Text from './Text';
+import { scaleWithText } from './textScale';
 import Touchable from './Touchable';
 
-const MIN_TEXT_WIDTH =
-  6.5 * typography.body.fontSize * Math.min(PixelRatio.getFontScale(), typography.body.maxScale);
+const MIN_TEXT_WIDTH = scaleWithText(104);
 const MIN_MAIN_WIDTH = MIN_TEXT_WIDTH + 2 * spacing.lg;
 
 export default function Row({

@@ -56,8 +56,8 @@ export default function RestoreScreen({ navigation, route }) {
         <StateMessage
           icon="archive-outline"
           tone="blue"
-          title={`${formatListSize(backup.document)}, ${formatCount(backup.photos.length, 'photo')}`}
-          message={`Created ${formatDate(backup.document.createdAt)}`}
+          title={formatListSize(backup.document)}
+          message={`Created ${formatDate(backup.document.createdAt)}, with ${formatCount(backup.photos.length, 'photo')}`}
         >
           <Notice>
             Restoring replaces every list and photo on this phone. Your lock stays as it is.

@@ -29,8 +29,8 @@ test('a fresh install previews the counts and date of a backup', async () => {
   const { state } = await renderApp();
   state.chooseDocument = async () => BACKUP_BYTES;
   await tap('Restore a backup');
-  expect(screen.getByText('9 people, 25 gifts, 3 photos')).toBeVisible();
-  expect(screen.getByText(/^Created .*2026/)).toBeVisible();
+  expect(screen.getByText('9 people, 25 gifts')).toBeVisible();
+  expect(screen.getByText(/^Created .*2026, with 3 photos$/)).toBeVisible();
 });
 
 test('a confirmed restore replaces the people', async () => {

@@ -17,18 +17,23 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Badge from '@/components/Badge';
 import Text from '@/components/Text';
+import { getTextScale } from '@/components/textScale';
 import { radii, sizes, spacing, typography } from '@/constants/tokens';
 import { useLock } from '@/context/LockContext';
 import { usePalette } from '@/context/PaletteContext';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
 import { useBackHandler } from '@/hooks/useBackHandler';
 
+// The library's rows have a fixed height, which holds two lines up to this text size.
+const MAX_TEXT_SCALE = 1.4;
+
 async function checkVoiceOver() {
   return Platform.OS === 'ios' && AccessibilityInfo.isScreenReaderEnabled();
 }
 
 function toTextStyle({ fontFamily, fontSize }, color) {
-  return { fontFamily, fontSize, color, flexShrink: 1 };
+  const cappedFontSize = fontSize * Math.min(MAX_TEXT_SCALE / getTextScale(), 1);
+  return { fontFamily, fontSize: cappedFontSize, color, flexShrink: 1 };
 }
 
 /** The library cannot style one row, so the Cancel row's icon draws its button. */
@@ -36,7 +41,9 @@ function CancelButton({ width }) {
   const palette = usePalette();
   return (
     <View style={[styles.cancel, { width, backgroundColor: palette.control }]}>
-      <Text variant="bodyStrong">Cancel</Text>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        Cancel
+      </Text>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import NameAndPhotoFields from '@/components/forms/NameAndPhotoFields';
 import StorePicker from '@/components/forms/StorePicker';
 import TextField from '@/components/forms/TextField';
 import Notice from '@/components/Notice';
+import { scaleWithText } from '@/components/textScale';
 import { useGiftData } from '@/context/GiftDataContext';
 import { findRepeatYear, listRecipientHistory } from '@/domain/seasons';
 import { useGiftActions } from '@/hooks/useGiftActions';
@@ -94,6 +95,6 @@ export default function GiftEditScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  price: { flexGrow: 1, flexBasis: 120 },
-  store: { flexGrow: 4, flexBasis: 150 },
+  price: { flexGrow: 1, flexBasis: scaleWithText(132) },
+  store: { flexGrow: 4, flexBasis: scaleWithText(144) },
 });

@@ -91,9 +91,10 @@ const styles = StyleSheet.create({
   input: { minHeight: 140 },
   previewHeader: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
   store: { flexShrink: 1 },

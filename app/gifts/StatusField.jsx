@@ -7,7 +7,7 @@ import Touchable from '@/components/Touchable';
 import { STATUS_DETAILS, STATUSES } from '@/constants/statuses';
 import { radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
-import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/components/useCompactLayout';
 
 export default function StatusField({ value, onChange }) {
   const palette = usePalette();

@@ -5,7 +5,7 @@ import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import { radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
-import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/components/useCompactLayout';
 
 const COLUMN_GAP = spacing.xxl;
 

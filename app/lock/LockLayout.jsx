@@ -7,7 +7,7 @@ import ScrollBody from '@/components/layout/ScrollBody';
 import Text from '@/components/Text';
 import { accents, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
-import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/components/useCompactLayout';
 
 const { red, pine, blue, white, mint } = accents;
 const LIGHT_COLORS = [red, pine, blue, white, red, mint, blue];

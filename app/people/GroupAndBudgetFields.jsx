@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import AmountField from '@/components/forms/AmountField';
 import FieldRow from '@/components/forms/FieldRow';
 import GroupPicker from '@/components/forms/GroupPicker';
+import { scaleWithText } from '@/components/textScale';
 
 export default function GroupAndBudgetFields({ groupId, onChangeGroup, budgetProps }) {
   return (
@@ -14,5 +15,5 @@ export default function GroupAndBudgetFields({ groupId, onChangeGroup, budgetPro
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 150 },
+  field: { flexGrow: 1, flexBasis: scaleWithText(136) },
 });

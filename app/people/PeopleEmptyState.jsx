@@ -9,7 +9,7 @@ import StateMessage from '@/components/StateMessage';
 import TextButton from '@/components/TextButton';
 import { accents, radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
-import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/components/useCompactLayout';
 import { useFilePickers } from '@/hooks/useFilePickers';
 
 const LIGHT_COLORS = [accents.yellow, accents.blue, accents.lavender, accents.cyan, accents.mint];

@@ -12,7 +12,7 @@ import { sortByStatus } from '@/domain/gifts';
 import { buildRecipientDocument } from '@/domain/printDocuments';
 import { getStoreName } from '@/domain/stores';
 import { formatCount } from '@/domain/text';
-import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/components/useCompactLayout';
 import { useGiftSelection } from '@/hooks/useGiftSelection';
 import { usePrint } from '@/hooks/usePrint';
 import RecipientCard from './RecipientCard';

@@ -1,8 +1,8 @@
 /** The custom stores, which can be renamed and deleted, and the presets, which can be hidden. */
+import { StyleSheet, View } from 'react-native';
 import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import Hint from '@/components/Hint';
-import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import Header from '@/components/layout/Header';
 import List from '@/components/layout/List';
@@ -78,17 +78,23 @@ export default function ManageStoresScreen() {
     return (
       <Row
         {...rowProps}
-        label={`Rename ${store.name}`}
-        trailing={<Icon name="create-outline" size={20} color="secondary" />}
-        onPress={() => promptStoreRename(store)}
         accessory={
-          <IconButton
-            icon="trash-outline"
-            label={`Delete ${store.name}`}
-            color="danger"
-            fill={null}
-            onPress={() => confirmDeletion(store)}
-          />
+          <View style={styles.actions}>
+            <IconButton
+              icon="create-outline"
+              label={`Rename ${store.name}`}
+              color="secondary"
+              fill={null}
+              onPress={() => promptStoreRename(store)}
+            />
+            <IconButton
+              icon="trash-outline"
+              label={`Delete ${store.name}`}
+              color="danger"
+              fill={null}
+              onPress={() => confirmDeletion(store)}
+            />
+          </View>
         }
       />
     );
@@ -113,3 +119,7 @@ export default function ManageStoresScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+});
