@@ -2,13 +2,16 @@
 
 const HTML_ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
+// A longer section may span pages. Moving it whole would leave the page before it mostly blank.
+const MAX_UNBROKEN_ROW_COUNT = 6;
+
 const STYLE_SHEET = `
   @page { margin: 16mm; }
   body { margin: 0; color: #000; font: 10.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
   h1 { margin: 0; font-size: 22pt; overflow-wrap: anywhere; }
   p { margin: 2pt 0 12pt; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  tbody, tr, .totals { break-inside: avoid; }
+  tr, .unbroken, .totals { break-inside: avoid; }
   th, td { padding: 5pt 8pt 5pt 0; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
   td { border-top: 0.5pt solid #999; }
   thead th { border-bottom: 1.5pt solid #000; font-size: 8pt; letter-spacing: 0.06em; text-transform: uppercase; }
@@ -55,7 +58,8 @@ function renderTable({ columnLabels, sections, hasCheckboxes }) {
   ];
   const span = `colspan="${headerCells.length}"`;
   const sectionRows = sections.flatMap(({ heading, caption, rows }) => [
-    `<tbody><tr class="heading"><th ${span}>${renderElement('span', caption)}${escapeHtml(heading)}</th></tr>`,
+    rows.length <= MAX_UNBROKEN_ROW_COUNT ? '<tbody class="unbroken">' : '<tbody>',
+    `<tr class="heading"><th ${span}>${renderElement('span', caption)}${escapeHtml(heading)}</th></tr>`,
     rows.map((row) => renderRow(row, hasCheckboxes)).join('\n') ||
       `<tr><td ${span} class="notes">No gifts yet</td></tr>`,
     '</tbody>',
