@@ -10,8 +10,11 @@ let keyIndex = 0;
 
 async function setAndroidProtection(isProtected) {
   const previousKey = `lock-${keyIndex}`;
-  keyIndex += 1;
-  if (isProtected) await ScreenCapture.preventScreenCaptureAsync(`lock-${keyIndex}`);
+  if (isProtected) {
+    // The index advances only on success, so that a rejection leaves no key unreleased.
+    await ScreenCapture.preventScreenCaptureAsync(`lock-${keyIndex + 1}`);
+    keyIndex += 1;
+  }
   await ScreenCapture.allowScreenCaptureAsync(previousKey);
 }
 

@@ -1,10 +1,11 @@
+import nativeModule from 'expo-screen-capture/src/ExpoScreenCapture';
 import { Platform } from 'react-native';
 import { screenPrivacy } from './screenPrivacy';
 
 // The native module only, so that the library's own key tracking is part of the test.
 const mockCalls = [];
 jest.mock('expo-screen-capture/src/ExpoScreenCapture', () => ({
-  preventScreenCapture: () => mockCalls.push('prevent'),
+  preventScreenCapture: jest.fn(() => mockCalls.push('prevent')),
   allowScreenCapture: () => mockCalls.push('allow'),
   enableAppSwitcherProtection: () => mockCalls.push('enableBlur'),
   disableAppSwitcherProtection: () => mockCalls.push('disableBlur'),
@@ -19,4 +20,12 @@ test('Android reapplies its flag on each call, and iOS enables its blur once', a
       ios: ['enableBlur', 'disableBlur'],
     }),
   );
+});
+
+test('protection can still be lifted after a call was rejected', async () => {
+  await screenPrivacy.setProtected(true);
+  nativeModule.preventScreenCapture.mockRejectedValueOnce(new Error('no activity'));
+  await screenPrivacy.setProtected(true).catch(() => {});
+  await screenPrivacy.setProtected(false);
+  expect(mockCalls.at(-1)).toBe(Platform.select({ android: 'allow', ios: 'disableBlur' }));
 });
