@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
+import { joinLabel } from '@/domain/format';
 import FieldLabel from './forms/FieldLabel';
 import Icon from './Icon';
 import Text from './Text';
@@ -15,7 +16,7 @@ function ActionItem({ label, detail, icon, isOn, isDestructive, hasChevron, hasD
   const isSwitch = isOn !== undefined;
   return (
     <Touchable
-      label={detail ? `${label}, ${detail}` : label}
+      label={joinLabel(label, detail)}
       role={isSwitch ? 'switch' : 'button'}
       aria-checked={isOn}
       onPress={onPress}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { sizes } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
-import { joinLabel } from '@/domain/text';
+import { joinLabel } from '@/domain/format';
 import Row from './Row';
 
 const BOX_SIZE = 26;

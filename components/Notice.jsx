@@ -1,17 +1,12 @@
-/** An inline message on a toned background, with an optional `action` below it. */
+/** An inline message on a yellow background, with an optional `action` below it. */
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
 import Icon from './Icon';
 import Text from './Text';
 
-export default function Notice({
-  icon = 'information-circle-outline',
-  tone = 'yellow',
-  action,
-  children,
-}) {
-  const { fill, text } = usePalette().tones[tone];
+export default function Notice({ icon = 'information-circle-outline', action, children }) {
+  const { fill, text } = usePalette().tones.yellow;
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>
       <Icon name={icon} size={18} color={text} />

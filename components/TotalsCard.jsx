@@ -1,7 +1,7 @@
 /** The four totals of a season, with captions for what they leave out. */
 import { useFormatCents } from '@/context/GiftDataContext';
 import { calculateTotals, describeUnbudgeted } from '@/domain/budget';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 import Card from './Card';
 import Figures from './Figures';
 import BudgetBar from './people/BudgetBar';

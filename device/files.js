@@ -54,7 +54,7 @@ export const files = {
     };
   },
 
-  /** Creates an empty file to share.  */
+  /** Creates an empty file to share. */
   createShareFile(fileName) {
     const file = getCacheFile(SHARE_DIRECTORY, fileName);
     file.create({ overwrite: true });

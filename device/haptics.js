@@ -1,11 +1,11 @@
 /** Haptic feedback. It is best effort: a device without a vibrator rejects. */
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-function notify(type) {
+function playFeedback(type) {
   notificationAsync(type).catch(() => {});
 }
 
 export const haptics = {
-  signalSuccess: () => notify(NotificationFeedbackType.Success),
-  signalError: () => notify(NotificationFeedbackType.Error),
+  signalSuccess: () => playFeedback(NotificationFeedbackType.Success),
+  signalError: () => playFeedback(NotificationFeedbackType.Error),
 };

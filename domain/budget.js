@@ -1,5 +1,5 @@
 /** Budget formulas. A gift with no price counts as 0. */
-import { formatCount } from './text';
+import { formatCount } from './format';
 
 export function sumPrices(gifts) {
   return gifts.reduce((total, gift) => total + (gift.priceCents ?? 0), 0);

@@ -1,5 +1,6 @@
 /** Validation that list files and backups share. */
 import * as v from 'valibot';
+import { listIds } from './collections';
 import { UserError } from './errors';
 
 const RECORD_NOUNS = { groups: 'Group', recipients: 'Person', gifts: 'Gift', stores: 'Store' };
@@ -67,7 +68,7 @@ export function parseWithSchema(schema, input) {
 /** Throws if two records in one of the `collections` have the same id. */
 export function assertUniqueIds(collections) {
   for (const [name, records] of Object.entries(collections)) {
-    if (new Set(records.map((record) => record.id)).size < records.length) {
+    if (new Set(listIds(records)).size < records.length) {
       throw new UserError(`Two of its ${name} have the same id.`);
     }
   }

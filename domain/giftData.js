@@ -1,12 +1,10 @@
 /** Builds the read model that screens use from the rows of the database. */
 import { calculateBudget } from './budget';
 import { groupBy, indexById, memoize, sortBy } from './collections';
-import { toSearchKey } from './text';
-
-const getNameSortKey = memoize((record) => toSearchKey(record.name));
+import { getNameSearchKey } from './search';
 
 // A write replaces only the arrays of the tables that it changed, so these rarely run again.
-const sortByName = memoize((records) => sortBy(records, getNameSortKey));
+const sortByName = memoize((records) => sortBy(records, getNameSearchKey));
 const sortGroups = memoize((groups) => sortBy(groups, (group) => group.sortOrder));
 const getIndex = memoize(indexById);
 

@@ -1,7 +1,8 @@
 /** Queries on lists of gifts. */
 import { STATUSES } from '@/constants/statuses';
 import { groupBy } from './collections';
-import { formatCount, joinParts, toNameKey, truncateText } from './text';
+import { formatCount, joinParts } from './format';
+import { toNameKey, truncateText } from './text';
 
 const SHORT_TITLE_LENGTH = 30;
 
@@ -23,10 +24,10 @@ export function sortByStatus(gifts) {
   return buildStatusSections(gifts).flatMap((section) => section.gifts);
 }
 
-/** Returns the gifts whose title equals `title`, ignoring case. */
-export function filterByTitle(gifts, title) {
+/** Returns whether one of `gifts` has `title`, ignoring case. */
+export function includesTitle(gifts, title) {
   const titleKey = toNameKey(title);
-  return gifts.filter((gift) => toNameKey(gift.title) === titleKey);
+  return gifts.some((gift) => toNameKey(gift.title) === titleKey);
 }
 
 /** Returns the title of a single gift, shortened to fit in a sentence, or else "3 gifts". */

@@ -1,5 +1,5 @@
 /** When the app relocks, and how long PIN entry is disabled after failures. */
-import { formatCount } from './text';
+import { formatCount } from './format';
 
 const RELOCK_AFTER_MS = 60_000;
 const FAILURES_BEFORE_DELAY = 5;

@@ -3,7 +3,7 @@ import { MAX_GIFTS_PER_NOTE, MAX_LENGTHS } from '@/constants/limits';
 import { memoize } from './collections';
 import { findWebAddress, getHostName } from './links';
 import { createPriceExtractor } from './notePrice';
-import { cleanLine, LINE_BREAK_PATTERN, truncateText } from './text';
+import { cleanLine, LINE_BREAK_PATTERN, truncateFieldText } from './text';
 
 // A bullet, a dash, a checkbox, or a list number that no digit follows.
 const LIST_MARKER_PATTERN =
@@ -38,7 +38,7 @@ function extractLink(line) {
 }
 
 function truncateTitle(title) {
-  return truncateText(title, MAX_LENGTHS.giftTitle).trim().normalize();
+  return truncateFieldText(title, MAX_LENGTHS.giftTitle);
 }
 
 /** Returns the entry for one line without markup, or null if it has no usable title. */

@@ -27,17 +27,18 @@ export const PEOPLE_FILTERS = [
 ];
 
 /**
- * Returns `{ group, summaries }` for each group, empty ones included, and then for the recipients
- * without a group, if any, with a null `group`.
+ * Returns `{ id, title, group, summaries }` for each group, empty ones included, and then for the
+ * recipients without a group, if any, with a null `group`.
  */
 export function buildGroupSections(groups, summaries) {
   const summariesByGroupId = groupBy(summaries, (summary) => summary.recipient.groupId);
-  const sections = groups.map((group) => ({
+  const sectionGroups = summariesByGroupId.has(null) ? [...groups, null] : groups;
+  return sectionGroups.map((group) => ({
+    id: group?.id ?? 'noGroup',
+    title: group?.name ?? NO_GROUP_LABEL,
     group,
-    summaries: summariesByGroupId.get(group.id) ?? [],
+    summaries: summariesByGroupId.get(group?.id ?? null) ?? [],
   }));
-  const ungrouped = summariesByGroupId.get(null);
-  return ungrouped ? [...sections, { group: null, summaries: ungrouped }] : sections;
 }
 
 /** Returns the predicate for whether one of `recipients` has a given name, ignoring case. */

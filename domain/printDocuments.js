@@ -7,7 +7,7 @@ import { calculateTotals, describeSpending, describeUnbudgeted, sumPrices } from
 import { buildRecipientSections, sortByStatus } from './gifts';
 import { NO_GROUP_LABEL } from './people';
 import { buildShoppingList, NO_STORE_TITLE } from './shoppingList';
-import { formatCount, formatListSize, joinParts } from './text';
+import { formatCount, formatListSize, joinParts } from './format';
 
 /** `getColumns(gift)` returns the row's cells between the title and the price. */
 function buildRows(gifts, formatCents, getColumns) {

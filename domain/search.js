@@ -5,7 +5,9 @@ import { toSearchKey } from './text';
 const getSearchKey = memoize((record) =>
   toSearchKey(`${record.name ?? record.title} ${record.notes ?? ''}`),
 );
-const getNameSearchKey = memoize((record) => toSearchKey(record.name));
+
+/** Returns the key by which a record's name is searched and sorted. */
+export const getNameSearchKey = memoize((record) => toSearchKey(record.name));
 
 function splitQuery(query) {
   return toSearchKey(query).split(' ').filter(Boolean);

@@ -2,7 +2,7 @@
 import { groupBy, sortBy } from './collections';
 import { getChristmasYear } from './countdown';
 import { summarizeRecipient } from './giftData';
-import { filterByTitle } from './gifts';
+import { includesTitle } from './gifts';
 
 /** Returns the year of the season that can be started at `now`, or null. */
 export function getNextSeasonYear(settings, now) {
@@ -22,7 +22,10 @@ export function listRecipientHistory({ tables, settings }, recipientId) {
 /** Returns the latest year in `history` with a bought gift named `title`, or null. */
 export function findRepeatYear(history, title) {
   const season = history.find(({ gifts }) =>
-    filterByTitle(gifts, title).some((gift) => gift.status !== 'todo'),
+    includesTitle(
+      gifts.filter((gift) => gift.status !== 'todo'),
+      title,
+    ),
   );
   return season?.year ?? null;
 }

@@ -2,7 +2,8 @@
 import { STATUS_DETAILS } from '@/constants/statuses';
 import { groupBy, indexById } from './collections';
 import { sortByStatus } from './gifts';
-import { joinParts, truncateText } from './text';
+import { joinParts } from './format';
+import { truncateText } from './text';
 
 const MAX_FILE_NAME_LENGTH = 40;
 
@@ -28,7 +29,7 @@ export function selectRecipients(list, recipientIds) {
 export function buildSharedList(data, options) {
   const { includesGroup, includesPrices, includesNotes, includesPhotos } = options;
   const { groups, recipients, gifts, stores } = selectRecipients(data, options.recipientIds);
-  const redact = (record) => ({
+  const redactRecord = (record) => ({
     ...record,
     notes: includesNotes ? record.notes : '',
     photoName: includesPhotos ? record.photoName : null,
@@ -37,12 +38,12 @@ export function buildSharedList(data, options) {
     currencySymbol: includesPrices ? data.settings.currencySymbol : null,
     groups: includesGroup ? groups : [],
     recipients: recipients.map((recipient) => ({
-      ...redact(recipient),
+      ...redactRecord(recipient),
       groupId: includesGroup ? recipient.groupId : null,
       budgetCents: includesPrices ? recipient.budgetCents : null,
     })),
     gifts: gifts.map((gift) => ({
-      ...redact(gift),
+      ...redactRecord(gift),
       priceCents: includesPrices ? gift.priceCents : null,
       link: includesNotes ? gift.link : null,
     })),

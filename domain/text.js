@@ -77,36 +77,11 @@ export function getMonogram(name) {
   return truncateText(name.slice(Math.max(emojiIndex, 0)), 1).toUpperCase();
 }
 
-/** Returns "1 gift" or "3 gifts". */
-export function formatCount(count, noun) {
-  if (count === 1) return `1 ${noun}`;
-  return `${count} ${noun === 'person' ? 'people' : `${noun}s`}`;
-}
-
-/** Returns "2 people, 9 gifts". */
-export function formatListSize({ recipients, gifts }) {
-  return `${formatCount(recipients.length, 'person')}, ${formatCount(gifts.length, 'gift')}`;
-}
-
-/** Joins the truthy `parts` with a middle dot. */
-export function joinParts(...parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** Joins the truthy `parts` into an accessibility label. */
-export function joinLabel(...parts) {
-  return parts.filter(Boolean).join(', ');
-}
-
 export function escapeRegExp(text) {
   return text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 }
 
-/** Formats an ISO timestamp as a date of the device's locale, such as "December 7, 2026". */
-export function formatDate(timestamp) {
-  return new Date(timestamp).toLocaleDateString(undefined, {
-    year: 'numeric',
-    month: 'long',
-    day: 'numeric',
-  });
+/** Cuts `text` to a value that a field of `maxLength` characters accepts. */
+export function truncateFieldText(text, maxLength) {
+  return truncateText(text, maxLength).trim().normalize();
 }

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useDialogs } from '@/context/DialogContext';
 import { useRepository } from '@/context/GiftDataContext';
 import { deleteRecipient } from '@/database/recipients';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 import { useWrite } from './useWrite';
 
 function describeDeletedGifts({ tables, summariesById }, recipientId) {

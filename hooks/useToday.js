@@ -13,16 +13,16 @@ export function useToday() {
     function scheduleRefresh() {
       const now = clock.now();
       clearTimeout(timeout);
-      timeout = setTimeout(refresh, startOfDay(addDays(now, 1)) - now);
+      timeout = setTimeout(refreshToday, startOfDay(addDays(now, 1)) - now);
     }
-    function refresh() {
+    function refreshToday() {
       setTodayMs(startOfDay(clock.now()).getTime());
       scheduleRefresh();
     }
 
     scheduleRefresh();
     const unsubscribe = appState.subscribe((state) => {
-      if (state === 'active') refresh();
+      if (state === 'active') refreshToday();
     });
     return () => {
       clearTimeout(timeout);

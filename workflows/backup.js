@@ -10,17 +10,17 @@ import { processInSequence } from './progress';
 export async function writeBackup({ repository, device }, { onProgress } = {}) {
   const { tables } = repository.getSnapshot();
   const now = device.clock.now();
-  const photoNames = [...collectPhotoNames(tables)].filter(
-    (name) => device.photos.getSize(name) !== null,
-  );
+  const photos = [...collectPhotoNames(tables)]
+    .map((name) => ({ name, size: device.photos.getSize(name) }))
+    .filter(({ size }) => size !== null);
   // A row whose file is missing is saved without a photo, so that a restore can require them all.
-  const presentNames = new Set(photoNames);
+  const presentNames = new Set(photos.map(({ name }) => name));
   const linkedTables = mapPhotoNames(tables, (name) => (presentNames.has(name) ? name : null));
   const documentBytes = strToU8(serializeBackupDocument(linkedTables, now.toISOString()));
   assertWithinLimit('documentBytes', documentBytes.length);
   assertWithinLimit(
     'totalBytes',
-    photoNames.reduce((total, name) => total + device.photos.getSize(name), documentBytes.length),
+    photos.reduce((total, { size }) => total + size, documentBytes.length),
   );
 
   const file = device.files.createShareFile(`Garland-backup-${lightFormat(now, 'yyyy-MM-dd')}.zip`);
@@ -34,13 +34,13 @@ export async function writeBackup({ repository, device }, { onProgress } = {}) {
     entry.push(bytes, true);
   }
 
-  async function writePhoto(name) {
+  async function writePhoto({ name }) {
     writeEntry(new ZipPassThrough(getPhotoEntryName(name)), await device.photos.readBytes(name));
   }
 
   try {
     writeEntry(new ZipDeflate(DOCUMENT_ENTRY_NAME), documentBytes);
-    await processInSequence(photoNames, writePhoto, onProgress);
+    await processInSequence(photos, writePhoto, onProgress);
     zip.end();
     return file.uri;
   } catch (error) {

@@ -2,7 +2,8 @@
 import { MAX_LENGTHS } from '@/constants/limits';
 import { createRecipients } from '@/database/recipients';
 import { sortBy } from '@/domain/collections';
-import { cleanLine, toSearchKey, truncateText } from '@/domain/text';
+import { getNameSearchKey } from '@/domain/search';
+import { cleanLine, truncateFieldText } from '@/domain/text';
 import { savePhoto, withNewPhotos } from './photoFiles';
 import { processInSequence } from './progress';
 
@@ -16,10 +17,10 @@ export async function loadContacts(device) {
   const contacts = (await device.contacts.listContacts())
     .map(({ id, name }) => ({
       id,
-      name: truncateText(cleanLine(name), MAX_LENGTHS.recipientName).trim().normalize(),
+      name: truncateFieldText(cleanLine(name), MAX_LENGTHS.recipientName),
     }))
     .filter((contact) => contact.name !== '');
-  return { access, contacts: sortBy(contacts, (contact) => toSearchKey(contact.name)) };
+  return { access, contacts: sortBy(contacts, getNameSearchKey) };
 }
 
 /** Includes the name, because Android reuses contact ids on another phone. */

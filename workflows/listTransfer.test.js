@@ -47,13 +47,16 @@ function importText(services, text) {
 /** Returns the shared fields of every person and gift, with ids replaced by what they refer to. */
 function describeSharedFields({ repository, state }) {
   const { summaries, groupsById, storesById } = repository.getSnapshot();
-  const describe = ({ id, recipientId, groupId, storeId, photoName, ...fields }) => ({
+  const describeRecord = ({ id, recipientId, groupId, storeId, photoName, ...fields }) => ({
     ...fields,
     group: groupsById.get(groupId)?.name,
     store: storesById.get(storeId)?.name,
     photo: state.photoFiles.get(photoName),
   });
-  return summaries.map(({ recipient, gifts }) => [describe(recipient), ...gifts.map(describe)]);
+  return summaries.map(({ recipient, gifts }) => [
+    describeRecord(recipient),
+    ...gifts.map(describeRecord),
+  ]);
 }
 
 describe('importing the version-1 fixture', () => {

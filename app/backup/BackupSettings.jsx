@@ -3,7 +3,7 @@ import ActionList from '@/components/ActionList';
 import { useDialogs } from '@/context/DialogContext';
 import { useGiftData, useServices } from '@/context/GiftDataContext';
 import { updateSettings } from '@/database/settings';
-import { formatDate } from '@/domain/text';
+import { formatDate } from '@/domain/format';
 import { useFilePickers } from '@/hooks/useFilePickers';
 import { useShareSheet } from '@/hooks/useShareSheet';
 import { useTask } from '@/hooks/useTask';

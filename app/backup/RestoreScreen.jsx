@@ -8,7 +8,7 @@ import StateMessage from '@/components/StateMessage';
 import { useDialogs } from '@/context/DialogContext';
 import { useGiftData, useServices } from '@/context/GiftDataContext';
 import { useShowSnackbar } from '@/context/SnackbarContext';
-import { formatCount, formatDate, formatListSize } from '@/domain/text';
+import { formatCount, formatDate, formatListSize } from '@/domain/format';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
 import { useFilePickers } from '@/hooks/useFilePickers';
 import { useTask } from '@/hooks/useTask';

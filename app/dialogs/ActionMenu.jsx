@@ -82,7 +82,7 @@ function ActionSheet({ title, options, isNative, onClose }) {
   const appearance = useSheetAppearance(options);
   const { isCovered } = useLock();
 
-  const show = useEffectEvent(() => {
+  const showSheet = useEffectEvent(() => {
     const config = {
       title,
       options: [...options.map((option) => option.label), 'Cancel'],
@@ -94,7 +94,7 @@ function ActionSheet({ title, options, isNative, onClose }) {
     };
     providerRef.current.showActionSheetWithOptions(config, (index) => onClose(options[index]));
   });
-  useEffect(() => show(), []);
+  useEffect(() => showSheet(), []);
 
   useEffect(() => {
     if (!isNative || !isCovered) return;

@@ -8,8 +8,8 @@ import { useDialogs } from '@/context/DialogContext';
 import { useGiftData } from '@/context/GiftDataContext';
 import { copyGift } from '@/database/gifts';
 import { listIds } from '@/domain/collections';
-import { describeGifts, filterByTitle } from '@/domain/gifts';
-import { formatCount } from '@/domain/text';
+import { describeGifts, includesTitle } from '@/domain/gifts';
+import { formatCount } from '@/domain/format';
 import { useToggleSet } from '@/hooks/useToggleSet';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useWrite } from '@/hooks/useWrite';
@@ -22,8 +22,7 @@ export default function CopyGiftScreen({ navigation, route }) {
   const runExclusively = useExclusiveAction();
   const [checkedIds, toggleIds] = useToggleSet();
   const gift = gifts.find(({ id }) => id === route.params.giftId);
-  const hasGift = (recipientId) =>
-    filterByTitle(summariesById.get(recipientId).gifts, gift.title).length > 0;
+  const hasGift = (recipientId) => includesTitle(summariesById.get(recipientId).gifts, gift.title);
 
   async function copyTo(recipientIds) {
     const undoMessage = `${describeGifts([gift])} copied to ${formatCount(recipientIds.length, 'person')}`;

@@ -1,4 +1,5 @@
 /** Edits the gift in `giftId`, or adds one for `recipientId`. */
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import ActionList from '@/components/ActionList';
 import AmountField from '@/components/forms/AmountField';
@@ -24,10 +25,11 @@ export default function GiftEditScreen({ navigation, route }) {
   const recipientId = gift?.recipientId ?? route.params.recipientId;
   const form = useGiftForm({ gift, recipientId });
   const recipient = data.recipientsById.get(recipientId);
+  const history = useMemo(() => listRecipientHistory(data, recipientId), [data, recipientId]);
   // The gift was just deleted, and this screen is closing.
   if (!recipient) return null;
 
-  const repeatYear = findRepeatYear(listRecipientHistory(data, recipientId), form.values.title);
+  const repeatYear = findRepeatYear(history, form.values.title);
 
   function handleChangeStore(storeId) {
     form.setValue('storeId', storeId);

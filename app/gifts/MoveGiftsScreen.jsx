@@ -6,7 +6,7 @@ import Row from '@/components/Row';
 import { useGiftData } from '@/context/GiftDataContext';
 import { moveGifts } from '@/database/gifts';
 import { describeGifts } from '@/domain/gifts';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 import { getRecipientTone } from '@/domain/tones';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useWrite } from '@/hooks/useWrite';

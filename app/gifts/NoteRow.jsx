@@ -6,7 +6,7 @@ import IconButton from '@/components/IconButton';
 import Pill from '@/components/Pill';
 import { useFormatCents } from '@/context/GiftDataContext';
 import { getHostName } from '@/domain/links';
-import { joinLabel } from '@/domain/text';
+import { joinLabel } from '@/domain/format';
 
 const KIND_NOTES = {
   heading: 'Looks like a heading, not a gift',

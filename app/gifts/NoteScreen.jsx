@@ -12,7 +12,7 @@ import Text from '@/components/Text';
 import { MAX_GIFTS_PER_NOTE } from '@/constants/limits';
 import { spacing } from '@/constants/tokens';
 import { useGiftData } from '@/context/GiftDataContext';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 import { useNoteForm } from '@/hooks/useNoteForm';
 import NoteRow from './NoteRow';
 

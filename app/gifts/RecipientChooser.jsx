@@ -5,7 +5,7 @@ import List from '@/components/layout/List';
 import SectionHeader from '@/components/SectionHeader';
 import StateMessage from '@/components/StateMessage';
 import { useGiftData } from '@/context/GiftDataContext';
-import { buildGroupSections, NO_GROUP_LABEL } from '@/domain/people';
+import { buildGroupSections } from '@/domain/people';
 import { filterByName } from '@/domain/search';
 
 const MIN_COUNT_FOR_SEARCH = 9;
@@ -17,13 +17,8 @@ export default function RecipientChooser({ recipients, renderRecipient, renderSe
   const matches = filterByName(recipients, query).map(({ id }) => summariesById.get(id));
   const items = buildGroupSections(groups, matches)
     .filter(({ summaries }) => summaries.length > 0)
-    .flatMap(({ group, summaries }) => [
-      {
-        type: 'group',
-        key: group?.id ?? 'noGroup',
-        title: group?.name ?? NO_GROUP_LABEL,
-        summaries,
-      },
+    .flatMap(({ id, title, summaries }) => [
+      { type: 'group', key: id, title, summaries },
       ...summaries.map((summary) => ({ type: 'person', key: summary.recipient.id, summary })),
     ]);
 

@@ -64,14 +64,14 @@ export default function PinCheck({
   if (pinLength === null) return missingPinView;
 
   const isWaiting = waitMs > 0;
-  const problem = isWaiting
+  const errorMessage = isWaiting
     ? `Too many tries. Wait ${formatWait(waitMs)}.`
     : isWrong && 'Wrong PIN. Try again.';
   return (
     <LockLayout title={title}>
       <PinPrompt
         instruction={instruction}
-        problem={problem}
+        errorMessage={errorMessage}
         isAnnounced={!isWaiting}
         enteredCount={pin.length}
         dotCount={pinLength ?? 0}

@@ -1,4 +1,4 @@
-/** The line above the keypad and the dots. A `problem` replaces the `instruction`. */
+/** The line above the keypad and the dots. An `errorMessage` replaces the `instruction`. */
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Text from '@/components/Text';
@@ -7,21 +7,21 @@ import { usePalette } from '@/context/PaletteContext';
 
 export default function PinPrompt({
   instruction,
-  problem,
+  errorMessage,
   isAnnounced = true,
   enteredCount,
   dotCount,
 }) {
-  const color = usePalette()[problem ? 'lockDanger' : 'text'];
+  const color = usePalette()[errorMessage ? 'lockDanger' : 'text'];
 
   useEffect(() => {
-    if (problem && isAnnounced) AccessibilityInfo.announceForAccessibility(problem);
-  }, [problem, isAnnounced]);
+    if (errorMessage && isAnnounced) AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage, isAnnounced]);
 
   return (
     <View style={styles.prompt}>
-      <Text variant={problem ? 'bodyStrong' : 'body'} color={color} isCentered>
-        {problem || instruction}
+      <Text variant={errorMessage ? 'bodyStrong' : 'body'} color={color} isCentered>
+        {errorMessage || instruction}
       </Text>
       <View
         accessible

@@ -14,26 +14,26 @@ export default function PinSetup({ onSubmit, footer }) {
   const { haptics } = useDevice();
   const [firstPin, setFirstPin] = useState(null);
   const [pin, setPin] = useState('');
-  const [problem, setProblem] = useState(null);
+  const [errorMessage, setErrorMessage] = useState(null);
   const isRepeating = firstPin !== null;
   const maxLength = firstPin?.length ?? PIN_LENGTH.max;
 
-  function restart(message) {
+  function restartEntry(message) {
     haptics.signalError();
     setFirstPin(null);
     setPin('');
-    setProblem(message);
+    setErrorMessage(message);
   }
 
   function handleChange(nextPin) {
     const isSubmitting = isRepeating && pin.length === maxLength;
     if (isSubmitting || nextPin.length > maxLength) return;
     setPin(nextPin);
-    setProblem(null);
+    setErrorMessage(null);
     if (!isRepeating || nextPin.length < maxLength) return;
     if (nextPin === firstPin)
-      onSubmit(nextPin).catch(() => restart("The PIN wasn't saved. Try again."));
-    else restart("Those didn't match. Start again.");
+      onSubmit(nextPin).catch(() => restartEntry("The PIN wasn't saved. Try again."));
+    else restartEntry("Those didn't match. Start again.");
   }
 
   function askToRepeat() {
@@ -47,7 +47,7 @@ export default function PinSetup({ onSubmit, footer }) {
         instruction={
           isRepeating ? 'Enter the same PIN again' : `${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits`
         }
-        problem={problem}
+        errorMessage={errorMessage}
         enteredCount={pin.length}
         dotCount={isRepeating ? maxLength : Math.max(pin.length, PIN_LENGTH.min)}
       />

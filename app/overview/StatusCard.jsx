@@ -8,7 +8,7 @@ import { STATUS_DETAILS } from '@/constants/statuses';
 import { accents, radii, spacing } from '@/constants/tokens';
 import { usePalette } from '@/context/PaletteContext';
 import { buildStatusSections } from '@/domain/gifts';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 
 export default function StatusCard({ gifts, summaries }) {
   const navigation = useNavigation();

@@ -15,7 +15,7 @@ import { useShowSnackbar } from '@/context/SnackbarContext';
 import { parseFields } from '@/domain/fields';
 import { createNameChecker } from '@/domain/people';
 import { filterByName } from '@/domain/search';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 import { useAmountField } from '@/hooks/useAmountField';
 import { useToggleSet } from '@/hooks/useToggleSet';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

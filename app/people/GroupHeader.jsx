@@ -8,12 +8,12 @@ import { deleteGroup, moveGroup } from '@/database/groups';
 import { describeTotalSpending } from '@/domain/budget';
 import { NO_GROUP_LABEL } from '@/domain/people';
 import { buildGroupDocument } from '@/domain/printDocuments';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 import { useGroupPrompts } from '@/hooks/useGroupPrompts';
 import { usePrint } from '@/hooks/usePrint';
 import { useWrite } from '@/hooks/useWrite';
 
-export default function GroupHeader({ group, summaries }) {
+export default function GroupHeader({ title, group, summaries }) {
   const navigation = useNavigation();
   const repository = useRepository();
   const formatCents = useFormatCents();
@@ -22,7 +22,6 @@ export default function GroupHeader({ group, summaries }) {
   const print = usePrint();
   const write = useWrite();
   const groupId = group?.id ?? null;
-  const title = group?.name ?? NO_GROUP_LABEL;
   const hasMembers = summaries.length > 0;
 
   async function confirmDeletion() {
@@ -39,7 +38,7 @@ export default function GroupHeader({ group, summaries }) {
 
   function openMenu() {
     const { groups } = repository.getSnapshot();
-    const move = (offset) => write(moveGroup, { groupId, offset });
+    const moveByOffset = (offset) => write(moveGroup, { groupId, offset });
     showMenu({
       title,
       options: [
@@ -57,13 +56,13 @@ export default function GroupHeader({ group, summaries }) {
           groupId !== groups[0].id && {
             label: 'Move up',
             icon: 'arrow-up',
-            onSelect: () => move(-1),
+            onSelect: () => moveByOffset(-1),
           },
         group &&
           groupId !== groups.at(-1).id && {
             label: 'Move down',
             icon: 'arrow-down',
-            onSelect: () => move(1),
+            onSelect: () => moveByOffset(1),
           },
         hasMembers && {
           label: 'Share',

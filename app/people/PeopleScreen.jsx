@@ -11,7 +11,7 @@ import StateMessage from '@/components/StateMessage';
 import { spacing } from '@/constants/tokens';
 import { useGiftData } from '@/context/GiftDataContext';
 import { buildGroupSections, PEOPLE_FILTERS } from '@/domain/people';
-import { getRecipientTone } from '@/domain/tones';
+import { getSummaryTone } from '@/domain/tones';
 import { useRecipientDeletion } from '@/hooks/useRecipientDeletion';
 import AddMenuButton from './AddMenuButton';
 import GroupHeader from './GroupHeader';
@@ -25,7 +25,7 @@ function buildItems({ groups, summaries }, filter) {
       .filter(filter.matches)
       .map((summary) => ({ type: 'person', key: summary.recipient.id, summary }));
     if (rows.length === 0 && filter.id !== 'all') return [];
-    return [{ type: 'group', key: section.group?.id ?? 'noGroup', section }, ...rows];
+    return [{ type: 'group', key: section.id, section }, ...rows];
   });
 }
 
@@ -66,7 +66,7 @@ export default function PeopleScreen({ navigation }) {
     return (
       <SwipeablePersonRow
         summary={summary}
-        groupTone={getRecipientTone(summary.recipient, data.groupsById)}
+        tone={getSummaryTone(summary, data.groupsById)}
         onOpen={openRecipient}
         onDelete={deleteRecipient}
       />

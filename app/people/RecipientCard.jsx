@@ -9,8 +9,8 @@ import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import { spacing } from '@/constants/tokens';
 import { useFormatCents, useGiftData } from '@/context/GiftDataContext';
-import { joinParts } from '@/domain/text';
-import { getRecipientTone } from '@/domain/tones';
+import { joinParts } from '@/domain/format';
+import { getSummaryTone } from '@/domain/tones';
 
 const LONG_NAME_LENGTH = 24;
 
@@ -22,7 +22,7 @@ export default function RecipientCard({ summary }) {
     summary;
   const { name, notes, photoName } = recipient;
   const hasBudget = budgetCents !== null;
-  const tone = isOverBudget ? 'pink' : getRecipientTone(recipient, groupsById);
+  const tone = getSummaryTone(summary, groupsById);
   const avatar = <Avatar recipient={recipient} tone={tone} size={68} />;
   const budgetFigures = [
     { label: 'Planned', cents: plannedCents },

@@ -8,7 +8,7 @@ import { spacing } from '@/constants/tokens';
 import { useFormatCents, useGiftData } from '@/context/GiftDataContext';
 import { calculateBudget } from '@/domain/budget';
 import { listRecipientHistory } from '@/domain/seasons';
-import { formatCount, joinParts } from '@/domain/text';
+import { formatCount, joinParts } from '@/domain/format';
 import { useToggleSet } from '@/hooks/useToggleSet';
 
 export default function RecipientHistory({ recipientId }) {

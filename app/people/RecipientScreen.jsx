@@ -11,7 +11,7 @@ import { useGiftData } from '@/context/GiftDataContext';
 import { sortByStatus } from '@/domain/gifts';
 import { buildRecipientDocument } from '@/domain/printDocuments';
 import { getStoreName } from '@/domain/stores';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 import { useCompactLayout } from '@/components/useCompactLayout';
 import { useGiftSelection } from '@/hooks/useGiftSelection';
 import { usePrint } from '@/hooks/usePrint';
@@ -28,7 +28,7 @@ export default function RecipientScreen({ navigation, route }) {
   // The recipient was just deleted, and this screen is closing.
   if (!summary) return null;
 
-  const open = (screenName) => () => navigation.navigate(screenName, { recipientId });
+  const createOpenHandler = (screenName) => () => navigation.navigate(screenName, { recipientId });
   const section = {
     key: 'gifts',
     title: formatCount(summary.gifts.length, 'gift'),
@@ -43,13 +43,17 @@ export default function RecipientScreen({ navigation, route }) {
       sections={summary.gifts.length > 0 ? [section] : []}
       header={
         <Header>
-          <IconButton icon="share-outline" label="Share" onPress={open('Share')} />
+          <IconButton icon="share-outline" label="Share" onPress={createOpenHandler('Share')} />
           <IconButton
             icon="print-outline"
             label="Print"
             onPress={() => print(buildRecipientDocument, { recipientId })}
           />
-          <IconButton icon="create-outline" label="Edit person" onPress={open('RecipientEdit')} />
+          <IconButton
+            icon="create-outline"
+            label="Edit person"
+            onPress={createOpenHandler('RecipientEdit')}
+          />
         </Header>
       }
       footer={
@@ -58,10 +62,15 @@ export default function RecipientScreen({ navigation, route }) {
             label="Add from note"
             icon={isNarrow ? undefined : 'document-text-outline'}
             variant="secondary"
-            onPress={open('Note')}
+            onPress={createOpenHandler('Note')}
             style={styles.button}
           />
-          <Button label="Add gift" icon="add" onPress={open('GiftEdit')} style={styles.button} />
+          <Button
+            label="Add gift"
+            icon="add"
+            onPress={createOpenHandler('GiftEdit')}
+            style={styles.button}
+          />
         </FieldRow>
       }
       ListHeaderComponent={<RecipientCard summary={summary} />}

@@ -11,7 +11,7 @@ import { usePalette } from '@/context/PaletteContext';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-function SwipeablePersonRow({ summary, groupTone, onOpen, onDelete }) {
+function SwipeablePersonRow({ summary, tone, onOpen, onDelete }) {
   const palette = usePalette();
   const swipeableRef = useRef(null);
   const isSwipedRef = useRef(false);
@@ -69,7 +69,7 @@ function SwipeablePersonRow({ summary, groupTone, onOpen, onDelete }) {
     >
       <PersonCard
         summary={summary}
-        groupTone={groupTone}
+        tone={tone}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleDelete}
         onPress={handlePress}

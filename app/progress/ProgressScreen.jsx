@@ -16,7 +16,7 @@ import { usePalette } from '@/context/PaletteContext';
 import { sumPrices } from '@/domain/budget';
 import { buildStatusSections, describeRecipientAndStore } from '@/domain/gifts';
 import { buildStatusDocument } from '@/domain/printDocuments';
-import { formatCount, joinParts } from '@/domain/text';
+import { formatCount, joinParts } from '@/domain/format';
 import { useGiftSelection } from '@/hooks/useGiftSelection';
 import { usePrint } from '@/hooks/usePrint';
 

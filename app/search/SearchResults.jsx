@@ -11,8 +11,8 @@ import { spacing } from '@/constants/tokens';
 import { useGiftData } from '@/context/GiftDataContext';
 import { describeRecipientAndStore } from '@/domain/gifts';
 import { searchGiftData } from '@/domain/search';
-import { formatCount } from '@/domain/text';
-import { getRecipientTone } from '@/domain/tones';
+import { formatCount } from '@/domain/format';
+import { getSummaryTone } from '@/domain/tones';
 import { useGiftActions } from '@/hooks/useGiftActions';
 
 function buildSection(noun, items) {
@@ -46,7 +46,7 @@ function SearchResults({ query }) {
       <View style={styles.person}>
         <PersonCard
           summary={summary}
-          groupTone={getRecipientTone(summary.recipient, data.groupsById)}
+          tone={getSummaryTone(summary, data.groupsById)}
           onPress={() => navigation.navigate('Recipient', { recipientId: summary.recipient.id })}
         />
       </View>

@@ -15,7 +15,7 @@ import { useGiftData } from '@/context/GiftDataContext';
 import { startSeason } from '@/database/seasons';
 import { listIds } from '@/domain/collections';
 import { sortByStatus } from '@/domain/gifts';
-import { formatCount, joinParts } from '@/domain/text';
+import { formatCount, joinParts } from '@/domain/format';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useWrite } from '@/hooks/useWrite';
 

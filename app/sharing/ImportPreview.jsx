@@ -14,7 +14,7 @@ import { useShowSnackbar } from '@/context/SnackbarContext';
 import { groupBy, listIds } from '@/domain/collections';
 import { createNameChecker } from '@/domain/people';
 import { selectRecipients } from '@/domain/sharedList';
-import { formatCount, formatListSize, joinParts } from '@/domain/text';
+import { formatCount, formatListSize, joinParts } from '@/domain/format';
 import { useToggleSet } from '@/hooks/useToggleSet';
 import { useTask } from '@/hooks/useTask';
 import { importList } from '@/workflows/listImport';

@@ -13,8 +13,8 @@ import Text from '@/components/Text';
 import { spacing } from '@/constants/tokens';
 import { useGiftData } from '@/context/GiftDataContext';
 import { listIds } from '@/domain/collections';
-import { buildSharedList } from '@/domain/sharedList';
-import { formatCount, formatListSize } from '@/domain/text';
+import { selectRecipients } from '@/domain/sharedList';
+import { formatCount, formatListSize } from '@/domain/format';
 import { useToggleSet } from '@/hooks/useToggleSet';
 import { useListSharing } from '@/hooks/useListSharing';
 
@@ -67,7 +67,7 @@ export default function ShareScreen({ route: { params } }) {
       footer={
         <>
           <Text variant="caption" color="secondary" isCentered>
-            {formatListSize(buildSharedList(data, options))}
+            {formatListSize(selectRecipients(data, recipientIds))}
           </Text>
           <Button
             label="Send list file"

@@ -14,7 +14,8 @@ import { useDialogs } from '@/context/DialogContext';
 import { useGiftData } from '@/context/GiftDataContext';
 import { deleteStore, setStoreHidden } from '@/database/stores';
 import { groupBy } from '@/domain/collections';
-import { formatCount, getMonogram } from '@/domain/text';
+import { formatCount } from '@/domain/format';
+import { getMonogram } from '@/domain/text';
 import { useStorePrompts } from '@/hooks/useStorePrompts';
 import { useWrite } from '@/hooks/useWrite';
 

@@ -13,7 +13,7 @@ import { calculateBudget, sumPrices } from '@/domain/budget';
 import { buildRecipientSections } from '@/domain/gifts';
 import { buildStoreDocument } from '@/domain/printDocuments';
 import { buildShoppingList, NO_STORE_TITLE } from '@/domain/shoppingList';
-import { formatCount } from '@/domain/text';
+import { formatCount } from '@/domain/format';
 import { useGiftSelection } from '@/hooks/useGiftSelection';
 import { usePrint } from '@/hooks/usePrint';
 import { useToday } from '@/hooks/useToday';

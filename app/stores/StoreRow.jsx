@@ -5,7 +5,8 @@ import Badge from '@/components/Badge';
 import Row from '@/components/Row';
 import { useFormatCents } from '@/context/GiftDataContext';
 import { NO_STORE_TITLE } from '@/domain/shoppingList';
-import { getMonogram, joinLabel } from '@/domain/text';
+import { joinLabel } from '@/domain/format';
+import { getMonogram } from '@/domain/text';
 
 function StoreRow({ store, counts, toBuyCents, onOpen }) {
   const formatCents = useFormatCents();

@@ -11,7 +11,7 @@ import { spacing } from '@/constants/tokens';
 import { useFormatCents, useGiftData } from '@/context/GiftDataContext';
 import { sumPrices } from '@/domain/budget';
 import { listShoppingLists } from '@/domain/shoppingList';
-import { formatCount, joinParts } from '@/domain/text';
+import { formatCount, joinParts } from '@/domain/format';
 import { useToday } from '@/hooks/useToday';
 import StoreRow from './StoreRow';
 

@@ -4,7 +4,7 @@ import Pill from '@/components/Pill';
 import Row from '@/components/Row';
 import { STATUS_DETAILS } from '@/constants/statuses';
 import { useFormatCents } from '@/context/GiftDataContext';
-import { joinParts } from '@/domain/text';
+import { joinLabel, joinParts } from '@/domain/format';
 import GiftPhoto from './GiftPhoto';
 
 function GiftRow({ gift, detail, actions, onSelect }) {
@@ -13,7 +13,7 @@ function GiftRow({ gift, detail, actions, onSelect }) {
   const subtitle = joinParts(gift.priceCents !== null && formatCents(gift.priceCents), detail);
   return (
     <Row
-      label={`${gift.title}, ${subtitle}`}
+      label={joinLabel(gift.title, subtitle)}
       title={gift.title}
       subtitle={subtitle}
       leading={gift.photoName && <GiftPhoto photoName={gift.photoName} />}

@@ -3,8 +3,8 @@ import Pill from '@/components/Pill';
 import Row from '@/components/Row';
 import { STATUS_DETAILS } from '@/constants/statuses';
 import { useFormatCents, useGiftData } from '@/context/GiftDataContext';
-import { filterByTitle } from '@/domain/gifts';
-import { joinParts } from '@/domain/text';
+import { includesTitle } from '@/domain/gifts';
+import { joinParts } from '@/domain/format';
 import { useGiveAgain } from '@/hooks/useGiveAgain';
 import GiftPhoto from './GiftPhoto';
 
@@ -12,7 +12,7 @@ export default function PastGiftRow({ gift }) {
   const { summariesById, storesById } = useGiftData();
   const formatCents = useFormatCents();
   const giveAgain = useGiveAgain();
-  const isOnList = filterByTitle(summariesById.get(gift.recipientId).gifts, gift.title).length > 0;
+  const isOnList = includesTitle(summariesById.get(gift.recipientId).gifts, gift.title);
   return (
     <Row
       title={gift.title}

@@ -7,7 +7,7 @@ import { radii, spacing } from '@/constants/tokens';
 import { useFormatCents } from '@/context/GiftDataContext';
 import { usePalette } from '@/context/PaletteContext';
 import { describeSpending } from '@/domain/budget';
-import { formatCount, joinLabel } from '@/domain/text';
+import { formatCount, joinLabel } from '@/domain/format';
 import Avatar from './Avatar';
 import BudgetBar from './BudgetBar';
 
@@ -21,11 +21,10 @@ function describeProgress(summary, formatCents) {
   return summary.toWrapCount > 0 ? { text: `${summary.toWrapCount} to wrap` } : null;
 }
 
-export default function PersonCard({ summary, groupTone, ...touchableProps }) {
+export default function PersonCard({ summary, tone, ...touchableProps }) {
   const palette = usePalette();
   const formatCents = useFormatCents();
   const { recipient, gifts, budgetCents, spentCents, isOverBudget } = summary;
-  const tone = isOverBudget ? 'pink' : groupTone;
   const giftCount = gifts.length === 0 ? 'No gifts yet' : formatCount(gifts.length, 'gift');
   const progress = describeProgress(summary, formatCents);
   const spending = describeSpending(summary, formatCents);
